@@ -1,0 +1,23 @@
+// Hermes has no Intl.PluralRules.
+import "intl-pluralrules";
+
+import { createInstance, type i18n } from "i18next";
+
+import { type LanguageCode, LANGUAGES } from "./languages";
+
+export function createI18n(language: LanguageCode): i18n {
+  const instance = createInstance();
+  // With bundled resources, `init` finishes before it returns.
+  void instance.init({
+    lng: language,
+    fallbackLng: LANGUAGES[0].code,
+    defaultNS: "common",
+    resources: Object.fromEntries(
+      LANGUAGES.map(({ code, resources }) => [code, resources]),
+    ),
+    initAsync: false,
+    // React Native renders plain text. HTML builders escape the translated string.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

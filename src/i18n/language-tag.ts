@@ -1,0 +1,4 @@
+/** Returns `pt` for `pt-BR`. */
+export function getPrimarySubtag(languageTag: string): string {
+  return languageTag.replace(/-.*/, "").toLowerCase();
+}

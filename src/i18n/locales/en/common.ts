@@ -1,0 +1,60 @@
+export const common = {
+  appName: "Aplomb",
+  actions: {
+    cancel: "Cancel",
+    close: "Close",
+    delete: "Delete",
+    done: "Done",
+    edit: "Edit",
+    more: "More actions",
+    retry: "Retry",
+    save: "Save",
+    undo: "Undo",
+  },
+  tabs: {
+    Patients: "Patients",
+    Activity: "Activity",
+    Settings: "Settings",
+  },
+  dates: {
+    today: "Today",
+    yesterday: "Yesterday",
+  },
+  status: {
+    loading: "Loading",
+    saving: "Saving",
+    saved: "Saved",
+    notSaved: "Not saved",
+    offline: "Offline – changes will sync",
+    saveFailed: "Couldn’t save on this device. Check its free space.",
+  },
+  fields: {
+    characterCount: "{{length, number}} of {{limit, number}} characters",
+    clearSearch: "Clear search",
+    hidePassword: "Hide password",
+    showPassword: "Show password",
+  },
+  validation: {
+    required: "Fill in this field.",
+    chooseOne: "Choose at least one.",
+    tooShort: "Use at least {{minimum, number}} characters.",
+    tooLong: "Use at most {{maximum, number}} characters.",
+    email: "Enter an email address, such as name@example.com.",
+    number: "Enter a number, such as {{example}}.",
+    range: "Enter a value from {{minimum, number}} to {{maximum, number}}.",
+    invalid: "Check this value.",
+  },
+  discard: {
+    title: "Discard changes?",
+    message: "What you entered here hasn’t been saved.",
+    confirm: "Discard changes",
+    cancel: "Keep editing",
+  },
+  errors: {
+    readTitle: "Couldn’t open your records",
+    readMessage:
+      "This device’s storage didn’t respond. Nothing has been deleted.",
+    unexpectedTitle: "Something went wrong",
+    unexpectedMessage: "Everything you saved is still on this device.",
+  },
+} as const;
