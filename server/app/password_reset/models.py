@@ -1,0 +1,17 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.auth.models import User
+from app.database import Base
+
+
+class ResetCode(Base):
+    __tablename__ = "reset_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    code_hash: Mapped[str]
+    failed_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
