@@ -22,7 +22,7 @@ def run_cleanup(engine: Engine, media_directory: Path) -> None:
 
 
 @contextmanager
-def run_scheduler(engine: Engine, media_directory: Path) -> Iterator[None]:
+def run_scheduler(engine: Engine, media_directory: Path) -> Iterator[BackgroundScheduler]:
     scheduler = BackgroundScheduler(timezone=UTC)
     scheduler.add_job(
         run_cleanup,
@@ -34,6 +34,6 @@ def run_scheduler(engine: Engine, media_directory: Path) -> Iterator[None]:
     )
     scheduler.start()
     try:
-        yield
+        yield scheduler
     finally:
         scheduler.shutdown()

@@ -1,9 +1,11 @@
 from contextlib import ExitStack
 
 import hypothesis
+import jwt
 import pytest
 
 from app.auth.passwords import password_context
+from app.auth.tokens import load_signing_key
 from app.settings import Settings
 from tests.support.databases import create_temporary_database
 from tests.support.device import Device
@@ -131,3 +133,16 @@ def rows(device):
 @pytest.fixture
 def owner_directory(settings, device):
     return settings.media_directory / device.user["id"]
+
+
+@pytest.fixture(params=["missing", "expired", "wrong-key", "unsigned"])
+def invalid_token(request, device, settings):
+    """A token for the account of `device` that the server must refuse."""
+    key = load_signing_key(settings)
+    claims = jwt.decode(device.token, key)
+    return {
+        "missing": None,
+        "expired": jwt.encode(claims | {"exp": 1}, key),
+        "wrong-key": jwt.encode(claims, jwt.Key.load(b"x" * 32, "HS256")),
+        "unsigned": jwt.encode(claims, None, algorithm="none"),
+    }[request.param]

@@ -1,5 +1,4 @@
 import json
-from contextlib import contextmanager
 
 import httpx2
 from pydantic.alias_generators import to_camel
@@ -95,9 +94,5 @@ class Device(httpx2.Client):
         }
         return rows | {name: self.save_row(name, body) for name, body in bodies.items()}
 
-    @contextmanager
-    def open_live_connection(self, first_message=None):
-        url = self.base_url.copy_with(scheme="ws", path="/sync/live")
-        with connect(str(url), proxy=None) as connection:
-            connection.send(first_message or json.dumps({"token": self.token}))
-            yield connection
+    def open_live_connection(self):
+        return connect(str(self.base_url.copy_with(scheme="ws", path="/sync/live")), proxy=None)
