@@ -1,0 +1,30 @@
+import { formatISO } from "date-fns/formatISO";
+
+import type { ApiLanguage, DownloadApi } from "../api/download-api";
+import type { Clock } from "../services/device-services";
+import type { SharedFile } from "../services/document-services";
+import { getSharedFileLocation } from "../storage/shared-files";
+
+export type ExportResult =
+  | { readonly status: "downloaded"; readonly file: SharedFile }
+  | { readonly status: "failed" };
+
+/** Downloads the ZIP file of the account's records and images. */
+export async function downloadExport(
+  downloadApi: DownloadApi,
+  clock: Clock,
+  language: ApiLanguage,
+): Promise<ExportResult> {
+  const date = formatISO(clock.getCurrentTime(), { representation: "date" });
+  const location = getSharedFileLocation(`aplomb-export-${date}.zip`);
+  try {
+    await downloadApi.downloadExport(language, location);
+    return {
+      status: "downloaded",
+      file: { location, mimeType: "application/zip" },
+    };
+  } catch {
+    // The caller reports the result and offers a retry.
+    return { status: "failed" };
+  }
+}

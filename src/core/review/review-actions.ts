@@ -1,0 +1,111 @@
+import { removeEntries, type RefusedEntry } from "../queue/queue-entry";
+import { requeueEntry } from "../queue/refusals";
+import type { WriteQueue } from "../queue/write-queue";
+import type { RecordActions } from "../records/record-actions";
+import type { RecordViews } from "../records/record-views";
+import { ACCOUNT_SCOPE, type FieldValues } from "../records/record-types";
+import type { Clock } from "../services/device-services";
+import type { SaveResult } from "../storage/persisted-store";
+import {
+  getSubjectKey,
+  type ConflictField,
+  type ConflictItem,
+  type RefusedDeletionItem,
+  type RefusedEditItem,
+  type RefusedItem,
+  type RefusedUploadItem,
+} from "./review-items";
+
+export interface ReviewActions {
+  /** Queues the item again, followed by the items that were refused under its record. */
+  retryItem(item: RefusedEditItem | RefusedUploadItem): Promise<SaveResult>;
+  /** Drops the edit or photo. For a refused deletion, keeps the record. */
+  discardItem(item: RefusedItem): Promise<SaveResult>;
+  confirmDeletion(item: RefusedDeletionItem): Promise<SaveResult>;
+  /** Saves the discarded value of each of `restoredFields`. Other fields keep their current value. */
+  resolveConflict(
+    item: ConflictItem,
+    restoredFields: readonly string[],
+  ): Promise<SaveResult>;
+}
+
+interface ReviewActionsOptions {
+  readonly records: RecordViews;
+  readonly queue: WriteQueue;
+  readonly clock: Clock;
+  readonly saveRecords: RecordActions["saveRecords"];
+  onRecordsDeleted(patientId: string): Promise<void>;
+}
+
+function collectValues(
+  fields: readonly ConflictField[],
+  side: "currentValue" | "discardedValue",
+): FieldValues {
+  return Object.fromEntries(fields.map((entry) => [entry.field, entry[side]]));
+}
+
+export function createReviewActions({
+  records,
+  queue,
+  clock,
+  saveRecords,
+  onRecordsDeleted,
+}: ReviewActionsOptions): ReviewActions {
+  function findEntry(item: RefusedItem): RefusedEntry | undefined {
+    return queue.store.getState().refused.find(({ id }) => id === item.id);
+  }
+
+  function removeItem(item: RefusedItem): void {
+    records.updateQueue([getSubjectKey(item).scope], (lists) =>
+      removeEntries(lists, ({ id }) => id === item.id),
+    );
+  }
+
+  return {
+    retryItem(item) {
+      const entry = findEntry(item);
+      if (entry !== undefined) {
+        const updatedAt = clock.getCurrentTime().toISOString();
+        records.updateQueue([entry.scope], (lists) =>
+          requeueEntry(lists, { ...entry, updatedAt }, queue.createIdentity),
+        );
+      }
+      return queue.saveState();
+    },
+    async discardItem(item) {
+      removeItem(item);
+      const result = await queue.saveState();
+      if (result === "saved" && item.type === "refused-upload") {
+        await onRecordsDeleted(item.image.patientId);
+      }
+      return result;
+    },
+    confirmDeletion(item) {
+      removeItem(item);
+      return saveRecords([{ type: "deletion", key: getSubjectKey(item) }]);
+    },
+    resolveConflict(item, restoredFields) {
+      const fields = item.fields.filter(({ field }) =>
+        restoredFields.includes(field),
+      );
+      return saveRecords([
+        {
+          type: "edit",
+          key: getSubjectKey(item),
+          emptyRow: item.record ?? { id: item.recordId },
+          createsRow: false,
+          loadedValues: collectValues(fields, "currentValue"),
+          getChanges: () => collectValues(fields, "discardedValue"),
+        },
+        {
+          type: "deletion",
+          key: {
+            scope: ACCOUNT_SCOPE,
+            collection: "conflicts",
+            recordId: item.id,
+          },
+        },
+      ]);
+    },
+  };
+}

@@ -1,0 +1,128 @@
+import {
+  sortBySequence,
+  type EntryHeader,
+  type QueueLists,
+  type UploadEntry,
+  type WriteEntry,
+} from "../queue/queue-entry";
+import type { CachedRow } from "../records/cached-rows";
+import { COLLECTIONS } from "../records/record-set";
+import type { Scope } from "../records/record-types";
+import type { RecordViews } from "../records/record-views";
+import { groupItems } from "../storage/grouping";
+
+/** Equals no stored value, so the server reports any difference as a conflict. */
+const UNKNOWN_BASE_VALUE = { isUnknown: true };
+
+/** A cached row or tombstone that is newer than the server's backup. */
+export interface LostRow extends CachedRow {
+  readonly scope: Scope;
+}
+
+function getDepth({ collection }: LostRow): number {
+  return COLLECTIONS.indexOf(collection);
+}
+
+/** Negative, to precede the user's entries: rows with parents first, then deletions. */
+function getSequence(row: LostRow): number {
+  return row.content === null ? -1 : getDepth(row) - COLLECTIONS.length - 1;
+}
+
+function buildHeader(row: LostRow, views: RecordViews): EntryHeader {
+  return {
+    // The same on every device, so the server applies each lost version once.
+    id: `restore-${row.id}-${Date.parse(row.serverUpdatedAt)}`,
+    sequence: getSequence(row),
+    scope: row.scope,
+    collection: row.collection,
+    recordId: row.id,
+    updatedAt: row.updatedAt,
+    patientName: views.getPatientName(row.scope),
+    cachedServerUpdatedAt: row.serverUpdatedAt,
+  };
+}
+
+/** The tombstones of one cascade share a timestamp. Only its root was deleted by the user. */
+function findDeletionRoots(lostRows: readonly LostRow[]): LostRow[] {
+  const tombstones = lostRows.filter((row) => row.content === null);
+  const cascades = groupItems(tombstones, (row) => row.serverUpdatedAt);
+  return [...cascades.values()].map((cascade) =>
+    cascade.reduce((root, row) =>
+      getDepth(row) < getDepth(root) ? row : root,
+    ),
+  );
+}
+
+/** Adds entries that repeat `lostRows`. Adding the same rows again changes nothing. */
+export function addRestoreEntries(
+  lists: QueueLists,
+  lostRows: readonly LostRow[],
+  restorePointAt: string | null,
+  views: RecordViews,
+): QueueLists {
+  const writes = new Map<string, WriteEntry>(
+    lists.writes.map((entry) => [entry.id, entry]),
+  );
+  const uploads = new Map<string, UploadEntry>(
+    lists.uploads.map((entry) => [entry.recordId, entry]),
+  );
+  for (const row of lostRows) {
+    if (row.content === null) continue;
+    const header = buildHeader(row, views);
+    if (row.collection !== "images") {
+      writes.set(header.id, {
+        ...header,
+        method: "put",
+        row: row.content,
+        baseValues: {},
+      });
+      continue;
+    }
+    // The displayed image includes its queued edits, which must now wait for the upload.
+    const image = views
+      .getView(row.scope)
+      .images.find(({ id }) => id === row.id);
+    if (image && !uploads.has(row.id)) {
+      uploads.set(row.id, { ...header, method: "upload", row: image });
+    }
+  }
+  for (const row of findDeletionRoots(lostRows)) {
+    const header = buildHeader(row, views);
+    writes.set(header.id, {
+      ...header,
+      method: "delete",
+      cursor: restorePointAt,
+    });
+  }
+  return {
+    writes: sortBySequence(writes.values()).filter(
+      (entry) => !uploads.has(entry.recordId),
+    ),
+    uploads: sortBySequence(uploads.values()),
+    refused: lists.refused,
+  };
+}
+
+/**
+ * The server may have applied `unanswered` before the restore, and another
+ * device may have changed those fields back since. Later edits of a field keep
+ * their base, which is this device's own value.
+ */
+export function distrustBaseValues(
+  lists: QueueLists,
+  unanswered: readonly WriteEntry[],
+): QueueLists {
+  const distrustedFields = new Set<string>();
+  const writes = lists.writes.map((entry) => {
+    if (entry.method !== "put" || !unanswered.includes(entry)) return entry;
+    const baseValues = { ...entry.baseValues };
+    for (const field of Object.keys(baseValues)) {
+      const fieldKey = `${entry.recordId}/${field}`;
+      if (!distrustedFields.has(fieldKey))
+        baseValues[field] = UNKNOWN_BASE_VALUE;
+      distrustedFields.add(fieldKey);
+    }
+    return { ...entry, baseValues };
+  });
+  return { ...lists, writes };
+}
