@@ -1,8 +1,10 @@
 import type {
   AuthResponse,
+  LoginRequest,
   RegisterRequest,
 } from "../../src/core/api/generated/types.gen";
 import { HttpError, type HttpRequest } from "./http";
+import { clearRateLimit, consumeRateLimit } from "./rate-limits";
 import {
   notifyAccountChange,
   type Account,
@@ -17,6 +19,18 @@ export function findAccountByEmail(
   email: string,
 ): Account | undefined {
   return [...state.accounts.values()].find(({ user }) => user.email === email);
+}
+
+/** Every route that takes a password shares one rate limit. */
+export function findAccountByCredentials(
+  state: ServerState,
+  { email, password }: LoginRequest,
+): Account | undefined {
+  consumeRateLimit(state, "password", email);
+  const account = findAccountByEmail(state, email);
+  if (account?.password !== password) return undefined;
+  clearRateLimit(state, "password", email);
+  return account;
 }
 
 export function findAccountByToken(

@@ -5,6 +5,6 @@ export function formatTimestamp(time: string | number): string {
   return new Date(time).toISOString();
 }
 
-export function capTimestamp(timestamp: string, maximum: string): string {
-  return formatTimestamp(Math.min(Date.parse(timestamp), Date.parse(maximum)));
+export function capTimestamp(timestamp: string, maximumMs: number): string {
+  return formatTimestamp(Math.min(Date.parse(timestamp), maximumMs));
 }

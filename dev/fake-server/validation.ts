@@ -92,14 +92,17 @@ export function readJsonBody(request: HttpRequest): unknown {
   }
 }
 
-/** Parses a body whose `email` identifies an account regardless of case and surrounding spaces. */
-export function parseBodyWithEmail<Output>(
+/** Accepts `email` and `code` as people type them, with capitals or spaces. */
+export function parseAuthBody<Output>(
   schema: ZodType<Output>,
   request: HttpRequest,
 ): Output {
   const body = readJsonBody(request);
   if (isJsonObject(body) && typeof body.email === "string") {
     body.email = body.email.trim().toLowerCase();
+  }
+  if (isJsonObject(body) && typeof body.code === "string") {
+    body.code = body.code.replace(/\s/g, "");
   }
   return parseInput(schema, body, "body");
 }

@@ -62,10 +62,11 @@ export function deleteRecord(context: WriteContext, write: DeleteWrite): void {
   if (isKnownWrite(account, write.idempotencyKey)) return;
 
   const record = findRecord(account, write);
+  if (record?.row === null) return;
   const patientId = record?.patientId ?? null;
   if (
     deletion === "conditional" &&
-    record?.row &&
+    record &&
     write.since &&
     hasUnseenChanges(context, patientId, formatTimestamp(write.since))
   ) {

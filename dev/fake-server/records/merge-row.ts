@@ -45,6 +45,24 @@ function replaceValue(row: Row, path: string, value: unknown): Row {
   return { ...row, [path]: value };
 }
 
+function getNewerTimestamp(
+  storedRow: Row | undefined,
+  { updatedAt }: IncomingRow,
+): string {
+  return storedRow && storedRow.updatedAt > updatedAt
+    ? storedRow.updatedAt
+    : updatedAt;
+}
+
+/** An image that was uploaded again after a restore has a new timestamp, but no edit to lose. */
+function isUneditedImage(storedRow: Row, editableFields: Fields): boolean {
+  return (
+    typeof storedRow.takenAt === "string" &&
+    storedRow.updatedAt <= storedRow.takenAt &&
+    Object.keys(editableFields).every((field) => storedRow[field] === null)
+  );
+}
+
 function mergeFields(
   storedRow: Row,
   incoming: IncomingRow,
@@ -52,9 +70,10 @@ function mergeFields(
 ): MergeResult {
   const isIncomingNewer = incoming.updatedAt >= storedRow.updatedAt;
   const discardedValues: Record<string, unknown> = {};
-  let row = isIncomingNewer
-    ? { ...storedRow, updatedAt: incoming.updatedAt }
-    : storedRow;
+  let row: Row = {
+    ...storedRow,
+    updatedAt: getNewerTimestamp(storedRow, incoming),
+  };
   for (const path of paths) {
     const storedValue = getValue(storedRow, path);
     const newValue = getValue(incoming.fields, path);
@@ -76,7 +95,11 @@ export function mergeRow(
   const { fields, updatedAt, baseValues, cachedServerUpdatedAt } = incoming;
   const replacement: MergeResult = {
     status: "merged",
-    row: { ...storedRow, ...fields, updatedAt },
+    row: {
+      ...storedRow,
+      ...fields,
+      updatedAt: getNewerTimestamp(storedRow, incoming),
+    },
     discardedValues: {},
   };
   if (!storedRow) return replacement;
@@ -84,7 +107,8 @@ export function mergeRow(
     return mergeFields(storedRow, incoming, Object.keys(baseValues));
   }
   if (cachedServerUpdatedAt) {
-    return String(storedRow.serverUpdatedAt) < cachedServerUpdatedAt
+    return String(storedRow.serverUpdatedAt) < cachedServerUpdatedAt ||
+      isUneditedImage(storedRow, fields)
       ? replacement
       : mergeFields(storedRow, incoming, listFieldPaths(fields));
   }

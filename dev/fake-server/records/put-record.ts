@@ -8,7 +8,6 @@ import { mergeRow } from "./merge-row";
 import {
   assertValidParent,
   findWritableRow,
-  getNextTimestamp,
   isKnownWrite,
   logWrite,
   storeRow,
@@ -58,12 +57,14 @@ export function putRecord(context: WriteContext, write: PutWrite): void {
 
   const incoming = parseWriteBody(write, write.body);
   const storedRow = findWritableRow(context.account, write);
+  // A conflict is immutable. A device sends one only to put it back after a restore.
+  if (storedRow && write.collection === "conflicts") return;
   if (storedRow) assertSameParents(storedRow, incoming.fields);
   else assertInsertable(context, write, incoming.fields);
 
   const result = mergeRow(storedRow, {
     ...incoming,
-    updatedAt: capTimestamp(incoming.updatedAt, getNextTimestamp(context)),
+    updatedAt: capTimestamp(incoming.updatedAt, context.state.getTimeMs()),
   });
   if (result.status === "stale") throw createStaleWriteError(context);
 

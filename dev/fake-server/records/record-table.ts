@@ -108,7 +108,7 @@ export function isKnownWrite(
   );
 }
 
-export function getNextTimestamp({ state, account }: WriteContext): string {
+function getNextTimestamp({ state, account }: WriteContext): string {
   const lastWriteTimeMs = new Date(getLastWriteAt(account) ?? 0).getTime();
   return formatTimestamp(
     Math.max(state.getTimeMs(), lastWriteTimeMs + 1, state.minimumWriteTimeMs),

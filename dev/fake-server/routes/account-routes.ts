@@ -1,7 +1,12 @@
 import { strToU8, zipSync } from "fflate";
 
 import * as schemas from "../../../src/core/api/generated/zod.gen";
-import { authenticateRequest, issueToken, replacePassword } from "../accounts";
+import {
+  authenticateRequest,
+  findAccountByCredentials,
+  issueToken,
+  replacePassword,
+} from "../accounts";
 import {
   createJsonResponse,
   HttpError,
@@ -17,8 +22,12 @@ import {
 } from "../server-state";
 import { parseInput, readJsonBody } from "../validation";
 
-function assertCurrentPassword(account: Account, password: string): void {
-  if (account.password !== password) {
+function assertCurrentPassword(
+  state: ServerState,
+  { user }: Account,
+  password: string,
+): void {
+  if (!findAccountByCredentials(state, { email: user.email, password })) {
     throw new HttpError(403, "currentPassword is incorrect");
   }
 }
@@ -33,7 +42,7 @@ export function changePassword(
     readJsonBody(request),
     "body",
   );
-  assertCurrentPassword(account, body.currentPassword);
+  assertCurrentPassword(state, account, body.currentPassword);
   replacePassword(state, account, body.newPassword);
   return createJsonResponse(issueToken(state, account));
 }
@@ -48,7 +57,7 @@ export function deleteAccount(
     readJsonBody(request),
     "body",
   );
-  assertCurrentPassword(account, body.currentPassword);
+  assertCurrentPassword(state, account, body.currentPassword);
   state.accounts.delete(account.user.id);
   notifyAccountChange(state, account);
   return NO_CONTENT_RESPONSE;
@@ -63,7 +72,7 @@ export function exportAccount(
   parseInput(schemas.zExportAccountQuery, request.query, "query");
   const { changes } = buildChangeSet(account, account.records.values());
   const files: Record<string, Uint8Array> = {
-    "records.json": strToU8(JSON.stringify(changes)),
+    "records.json": strToU8(JSON.stringify({ user: account.user, ...changes })),
   };
   for (const [id, bytes] of account.imageFiles) {
     files[`images/${id}.jpg`] = bytes;

@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 
 import * as schemas from "../../../src/core/api/generated/zod.gen";
 import {
+  findAccountByCredentials,
   findAccountByEmail,
   insertAccount,
   issueToken,
@@ -17,7 +18,7 @@ import {
 import { clearRateLimit, consumeRateLimit } from "../rate-limits";
 import type { Account, ServerState } from "../server-state";
 import { MINUTE_MS } from "../timestamps";
-import { parseBodyWithEmail } from "../validation";
+import { parseAuthBody } from "../validation";
 
 const RESET_CODE_LIFETIME_MS = 30 * MINUTE_MS;
 const MAX_RESET_CODE_FAILURES = 5;
@@ -26,7 +27,7 @@ export function registerUser(
   state: ServerState,
   request: HttpRequest,
 ): HttpResponse {
-  const credentials = parseBodyWithEmail(schemas.zRegisterRequest, request);
+  const credentials = parseAuthBody(schemas.zRegisterRequest, request);
   const account = insertAccount(state, credentials);
   return createJsonResponse(issueToken(state, account));
 }
@@ -35,15 +36,9 @@ export function logInUser(
   state: ServerState,
   request: HttpRequest,
 ): HttpResponse {
-  const body = parseBodyWithEmail(schemas.zLoginRequest, request);
-  if (!consumeRateLimit(state, "sign-in", body.email)) {
-    throw new HttpError(429, "too many failed sign-ins");
-  }
-  const account = findAccountByEmail(state, body.email);
-  if (account?.password !== body.password) {
-    throw new HttpError(401, "email or password is incorrect");
-  }
-  clearRateLimit(state, "sign-in", body.email);
+  const body = parseAuthBody(schemas.zLoginRequest, request);
+  const account = findAccountByCredentials(state, body);
+  if (!account) throw new HttpError(401, "email or password is incorrect");
   return createJsonResponse(issueToken(state, account));
 }
 
@@ -51,12 +46,10 @@ export function requestPasswordReset(
   state: ServerState,
   request: HttpRequest,
 ): HttpResponse {
-  const body = parseBodyWithEmail(schemas.zResetRequest, request);
+  const body = parseAuthBody(schemas.zResetRequest, request);
   const { email, language = "en" } = body;
   const account = findAccountByEmail(state, email);
-  if (!consumeRateLimit(state, "reset-email", email)) {
-    throw new HttpError(429, "too many reset requests");
-  }
+  consumeRateLimit(state, "reset-email", email);
   if (account) {
     const code = String(randomInt(10 ** 8)).padStart(8, "0");
     const expiresAtMs = state.getTimeMs() + RESET_CODE_LIFETIME_MS;
@@ -87,12 +80,12 @@ export function confirmPasswordReset(
   state: ServerState,
   request: HttpRequest,
 ): HttpResponse {
-  const body = parseBodyWithEmail(schemas.zResetConfirmRequest, request);
+  const body = parseAuthBody(schemas.zResetConfirmRequest, request);
   const account = findAccountByEmail(state, body.email);
   if (!account || !verifyResetCode(account, body.code, state.getTimeMs())) {
     throw new HttpError(400, "code is incorrect or expired");
   }
   replacePassword(state, account, body.password);
-  clearRateLimit(state, "sign-in", body.email);
+  clearRateLimit(state, "password", body.email);
   return NO_CONTENT_RESPONSE;
 }

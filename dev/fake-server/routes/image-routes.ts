@@ -74,7 +74,7 @@ export function uploadImage(
       sessionId,
       storageKey,
       takenAt: formatTimestamp(upload.takenAt),
-      updatedAt: capTimestamp(upload.takenAt, timestamp),
+      updatedAt: capTimestamp(upload.takenAt, state.getTimeMs()),
     };
     storeRow(context, key, row, timestamp);
     context.account.imageFiles.set(id, bytes);
