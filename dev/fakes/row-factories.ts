@@ -10,6 +10,7 @@ import type {
   Scoliosis,
   Session,
 } from "../../src/core/api/generated/types.gen";
+import { getRebalancingRecordId } from "../../src/core/records/record-ids";
 import { createIdSequence } from "../fake-server/id-sequence";
 
 // In the past, so that any edit that a test makes is newer.
@@ -117,6 +118,7 @@ export function buildRebalancingRecord(
   const { sessionId = generateId(), phase = "pre" } = overrides;
   return {
     ...buildMetadata(),
+    id: getRebalancingRecordId(sessionId, phase),
     patientId: generateId(),
     sessionId,
     phase,
