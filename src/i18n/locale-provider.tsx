@@ -3,69 +3,50 @@ import {
   type PropsWithChildren,
   type ReactNode,
   use,
-  useEffect,
   useMemo,
-  useState,
 } from "react";
 import { I18nextProvider } from "react-i18next";
 
+import type { Preference } from "../core/preferences/preference-store";
+import { usePreference } from "../core/preferences/use-preference";
 import { useServices } from "../core/services/services-context";
 import { createI18n } from "./create-i18n";
 import { createFormatter, type Formatter } from "./formatter";
-import {
-  readLanguageOverride,
-  writeLanguageOverride,
-} from "./language-override-storage";
 import type { LanguageCode } from "./languages";
 import { resolveLocale } from "./resolve-locale";
 
+/** Null follows the device's language. */
+export const LANGUAGE_OVERRIDE: Preference<LanguageCode | null> = {
+  scope: "device",
+  key: "languageOverride",
+  defaultValue: null,
+};
+
 interface Locale {
   readonly language: LanguageCode;
-  readonly formatter: Formatter;
-  /** Null while the app follows the device's language. */
   readonly languageOverride: LanguageCode | null;
-  /** Rejects, and keeps the current language, when the choice cannot be stored. */
-  saveLanguageOverride(language: LanguageCode | null): Promise<void>;
+  readonly formatter: Formatter;
 }
 
 const LocaleContext = createContext<Locale | null>(null);
 
-interface LocaleProviderProps extends PropsWithChildren {
-  /** Rendered until the stored language is known. It cannot use translations. */
-  readonly fallback: ReactNode;
-}
-
-export function LocaleProvider({
-  fallback,
-  children,
-}: LocaleProviderProps): ReactNode {
-  const { deviceLocale, keyValueStorage } = useServices();
-  const [storedOverride, setStoredOverride] = useState<LanguageCode | null>();
-
-  useEffect(() => {
-    void readLanguageOverride(keyValueStorage).then(setStoredOverride);
-  }, [keyValueStorage]);
-
-  const languageOverride = storedOverride ?? null;
+export function LocaleProvider({ children }: PropsWithChildren): ReactNode {
+  const { deviceLocale } = useServices();
+  const [languageOverride] = usePreference(LANGUAGE_OVERRIDE);
   const { language, localeTag } = resolveLocale(
     deviceLocale.getLanguageTags(),
     languageOverride,
   );
   const i18n = useMemo(() => createI18n(language), [language]);
-  const locale = useMemo<Locale>(
+  const locale = useMemo(
     () => ({
       language,
-      formatter: createFormatter(localeTag, i18n.t),
       languageOverride,
-      async saveLanguageOverride(nextOverride) {
-        await writeLanguageOverride(keyValueStorage, nextOverride);
-        setStoredOverride(nextOverride);
-      },
+      formatter: createFormatter(localeTag, i18n.t),
     }),
-    [i18n, keyValueStorage, language, languageOverride, localeTag],
+    [i18n, language, languageOverride, localeTag],
   );
 
-  if (storedOverride === undefined) return fallback;
   return (
     <I18nextProvider i18n={i18n}>
       <LocaleContext value={locale}>{children}</LocaleContext>

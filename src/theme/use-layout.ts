@@ -1,11 +1,14 @@
 import { useWindowDimensions } from "react-native";
 
 const COMPACT_MAX_WIDTH = 300;
+const NARROW_MAX_WIDTH = 360;
 const WIDE_MIN_WIDTH = 700;
 
 interface Layout {
   /** Two runs of text do not fit side by side, as on a phone with enlarged text. */
   readonly isCompact: boolean;
+  /** A small phone, or any compact layout. */
+  readonly isNarrow: boolean;
   /** Cards fit side by side, as on a tablet. */
   readonly isWide: boolean;
   readonly fontScale: number;
@@ -18,6 +21,7 @@ export function useLayout(): Layout {
 
   return {
     isCompact: effectiveWidth < COMPACT_MAX_WIDTH,
+    isNarrow: effectiveWidth < NARROW_MAX_WIDTH,
     isWide: effectiveWidth >= WIDE_MIN_WIDTH,
     fontScale,
   };

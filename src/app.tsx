@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+
+import { AppProviders } from "./app-providers";
+import { OverlayHost } from "./components/overlay";
+import { ToastProvider } from "./components/toast-provider";
+import type { Services } from "./core/services/services";
+import { RootNavigator } from "./navigation/root-navigator";
+
+interface AppProps {
+  readonly services: Services;
+}
+
+export function App({ services }: AppProps): ReactNode {
+  return (
+    <AppProviders services={services}>
+      <ToastProvider>
+        <OverlayHost>
+          <RootNavigator />
+        </OverlayHost>
+      </ToastProvider>
+    </AppProviders>
+  );
+}

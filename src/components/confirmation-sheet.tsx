@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../theme/tokens";
+import { Button } from "./button";
+import { Sheet } from "./sheet";
+import { Text } from "./text";
+import type { PressHandler } from "./use-async-press";
+
+interface ConfirmationSheetProps {
+  readonly title: string;
+  readonly message: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly isDestructive?: boolean;
+  /** The sheet stays open until its parent unmounts it. */
+  readonly onConfirm: PressHandler;
+  readonly onCancel: () => void;
+}
+
+export function ConfirmationSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: ConfirmationSheetProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet title={title} onClose={onCancel}>
+      <Text color="textSecondary">{message}</Text>
+      <View style={styles.buttons}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? "danger" : "primary"}
+          onPress={onConfirm}
+        />
+        <Button
+          label={cancelLabel ?? t("actions.cancel")}
+          variant="secondary"
+          onPress={onCancel}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,0 +1,3 @@
+import type { StackRoute } from "../../navigation/route-definitions";
+
+export const accountRoutes: readonly StackRoute[] = [];

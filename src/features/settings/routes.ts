@@ -1,0 +1,9 @@
+import type { StackRoute, TabRoute } from "../../navigation/route-definitions";
+import { SettingsScreen } from "./screens/settings-screen";
+
+export const settingsTab: TabRoute<"Settings"> = {
+  name: "Settings",
+  component: SettingsScreen,
+};
+
+export const settingsRoutes: readonly StackRoute[] = [];

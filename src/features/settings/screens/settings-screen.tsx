@@ -1,0 +1,10 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../../../components/screen";
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return <Screen title={t("tabs.Settings")} />;
+}

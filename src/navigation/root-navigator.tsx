@@ -1,0 +1,51 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+
+import { useAuth } from "../core/auth/auth-hooks";
+import { authRoutes } from "../features/auth/routes";
+import { typography } from "../theme/tokens";
+import { useTheme } from "../theme/use-theme";
+import type { StackRoute } from "./route-definitions";
+import type { StackParamList } from "./route-params";
+import { signedInRoutes } from "./signed-in-routes";
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function renderRoute<Name extends keyof StackParamList>({
+  name,
+  component,
+  options,
+}: StackRoute<Name>): ReactNode {
+  return (
+    <Stack.Screen<Name>
+      key={name}
+      name={name}
+      component={component}
+      options={options}
+    />
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { colors } = useTheme();
+  const routes = useAuth().status === "signed-in" ? signedInRoutes : authRoutes;
+  const { fontFamily, fontSize } = typography.section;
+
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        // `Screen` sets the title. The default would be the route's name.
+        title: "",
+        headerTitleAlign: "center",
+        headerTitleStyle: { fontFamily, fontSize, fontWeight: "normal" },
+        headerTintColor: colors.text,
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: "minimal",
+        // The iOS back menu can leave a form without passing its discard guard.
+        headerBackButtonMenuEnabled: false,
+      }}
+    >
+      {routes.map(renderRoute)}
+    </Stack.Navigator>
+  );
+}
