@@ -1,0 +1,44 @@
+@font-face {
+  font-family: "Lexend-Medium";
+  src: url("/Lexend-Medium.ttf");
+}
+
+@font-face {
+  font-family: "Lexend-SemiBold";
+  src: url("/Lexend-SemiBold.ttf");
+}
+
+@font-face {
+  font-family: "SourceSans3-Regular";
+  src: url("/SourceSans3-Regular.ttf");
+}
+
+@font-face {
+  font-family: "SourceSans3-SemiBold";
+  src: url("/SourceSans3-SemiBold.ttf");
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+  /* A horizontal swipe would otherwise navigate the browser's history. */
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}
+
+/* Screenshots set --text-scale to approximate the system's text size. */
+body,
+body * {
+  text-size-adjust: var(--text-scale, 100%);
+}
