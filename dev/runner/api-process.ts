@@ -40,12 +40,13 @@ export function buildApiEnvironment(settings: ApiSettings): Environment {
   };
 }
 
-export function buildUvicornArguments(port: number): string[] {
+export function buildUvicornArguments(host: string, port: number): string[] {
   return [
     "-m",
     "uvicorn",
     "app.main:create_app",
     "--factory",
+    `--host=${host}`,
     `--port=${port}`,
   ];
 }
@@ -73,8 +74,7 @@ export async function startApiProcess(
 ): Promise<ApiProcess> {
   const child = spawnPython(
     [
-      ...buildUvicornArguments(options.port),
-      `--host=${LOOPBACK_HOST}`,
+      ...buildUvicornArguments(LOOPBACK_HOST, options.port),
       `--workers=${options.workerCount}`,
       "--log-level=warning",
       // The default equals Node's idle timeout, so a reused connection could be reset.
