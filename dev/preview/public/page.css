@@ -42,3 +42,8 @@ body,
 body * {
   text-size-adjust: var(--text-scale, 100%);
 }
+
+/* On a phone, a multiline field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
