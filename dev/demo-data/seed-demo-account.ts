@@ -6,6 +6,7 @@ import type {
   BatchResponse,
   LoginRequest,
 } from "../../src/core/api/generated/types.gen";
+import { EMPTY_VALUES } from "../../src/core/records/empty-values";
 import { buildProfile } from "../fakes/row-factories";
 import { createNodeTransport } from "../runner/node-transport";
 import type { DemoImage } from "./build-images";
@@ -17,12 +18,6 @@ import type { DemoRow } from "./demo-rows";
 import { renderJpeg } from "./illustrations/render-jpeg";
 
 const MAX_BATCH_WRITE_COUNT = 200;
-const UPLOADED_IMAGE_VALUES = {
-  view: null,
-  phase: null,
-  anglePoints: null,
-  plumbLineX: null,
-};
 
 interface SeedOptions {
   readonly baseUrl: string;
@@ -56,7 +51,7 @@ async function putRows(
     idempotencyKey: `demo-${row.id}`,
     body: {
       ...row,
-      baseValues: collection === "images" ? UPLOADED_IMAGE_VALUES : {},
+      baseValues: collection === "images" ? EMPTY_VALUES.images : {},
     },
   }));
   while (pendingWrites.length > 0) {

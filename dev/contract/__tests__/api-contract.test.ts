@@ -3,6 +3,7 @@ import { describeAccount } from "./suites/account";
 import { describeAuth } from "./suites/auth";
 import { describeBatch } from "./suites/batch";
 import { describeDeletion } from "./suites/deletion";
+import { describeIdempotency } from "./suites/idempotency";
 import { describeImages } from "./suites/images";
 import { describeLiveUpdates } from "./suites/live-updates";
 import { describeMerge } from "./suites/merge";
@@ -37,6 +38,7 @@ describe.each([
   describeAccess(api);
   describePut(api);
   describeMerge(api);
+  describeIdempotency(api);
   describeValidation(api);
   describeDeletion(api);
   describePull(api);

@@ -23,10 +23,10 @@ export function createInProcessTransport(state: ServerState): ApiTransport {
     baseUrl: "https://api.aplomb.test",
     async httpAdapter(config) {
       const request = convertToHttpRequest(config);
+      // axios has serialised JSON by now, so any other body is a form.
+      const { data } = config;
       const body =
-        request.body instanceof FormData
-          ? await readForm(request.body)
-          : request.body;
+        !data || typeof data === "string" ? data : await readForm(data);
       return settleResponse(config, handleRequest(state, { ...request, body }));
     },
     openSocket: (_url, listeners) => openLiveSocket(state, listeners),
