@@ -18,7 +18,7 @@ const APPEARANCES = {
 } as const;
 
 /** A longer label wraps under its icon, and leaves the title its room. */
-const MAX_WIDTH = 84;
+const MAX_WIDTH = 76;
 
 /** The header action of a screen that saves each change. A narrow window shows the icon alone. */
 export function SaveIndicator(): ReactNode {
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     columnGap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
 });

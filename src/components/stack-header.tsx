@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { type ReactNode, useLayoutEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { BAR_MAX_FONT_SCALE } from "../theme/tokens";
+import { BAR_MAX_FONT_SCALE, spacing } from "../theme/tokens";
 import { useLayout } from "../theme/use-layout";
 import { MaxFontScaleContext, Text } from "./text";
 
@@ -71,5 +71,9 @@ export function StackHeader({
 }
 
 const styles = StyleSheet.create({
-  action: { flexDirection: "row", alignItems: "center" },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+  },
 });
