@@ -1,4 +1,5 @@
 import type { ListItem, ListKind } from "../../../core/records/record-types";
+import type { RecordTarget } from "../../../core/records/record-writes";
 
 export const LIST_KINDS: readonly ListKind[] = [
   "position",
@@ -63,4 +64,8 @@ export function getItemNames(
     .filter((item) => itemIds.includes(item.id))
     .sort(compareItems)
     .map((item) => item.name);
+}
+
+export function getItemTarget(id: string): RecordTarget<"list-items"> {
+  return { collection: "list-items", id };
 }

@@ -12,7 +12,11 @@ import {
   buildUpdate,
 } from "../../../core/records/record-writes";
 import type { SaveResult } from "../../../core/storage/persisted-store";
-import { getActiveItems, LIST_KINDS } from "../domain/list-items";
+import {
+  getActiveItems,
+  getItemTarget,
+  LIST_KINDS,
+} from "../domain/list-items";
 import { findMissingStandardItems } from "../domain/missing-standard-items";
 import { getStandardItems } from "../domain/standard-lists";
 
@@ -49,10 +53,7 @@ export function useStandardLists(): StandardLists {
       missingItems.map(({ id }) => {
         const { archived = false, deleted = true } =
           items.find((item) => item.id === id) ?? {};
-        return buildUpdate(
-          { collection: "list-items", id },
-          { archived, deleted },
-        );
+        return buildUpdate(getItemTarget(id), { archived, deleted });
       }),
     );
   }

@@ -1,12 +1,7 @@
 import type { SyncStatus } from "../../../core/sync/sync-hooks";
 
 export type SyncState =
-  | "offline"
-  | "syncing"
-  | "failed"
-  | "pending"
-  | "needsReview"
-  | "synced";
+  "offline" | "syncing" | "failed" | "pending" | "needsReview" | "synced";
 
 /** Is `synced` only when nothing is left to send or to review. */
 export function getSyncState(

@@ -1,6 +1,8 @@
 export const lists = {
   title: "Lists",
   hint: "Tap to rename, drag to reorder, swipe to delete.",
+  emptyMessage:
+    "Start with the standard GPR lists, or tap + to write your own.",
   kinds: {
     position: {
       title: "Positions",
@@ -8,6 +10,7 @@ export const lists = {
       edit: "Edit position",
       emptyTitle: "No positions yet",
       archivedTitle: "Archived positions",
+      archived: "“{{name}}” archived. It stays in past sessions.",
     },
     posture: {
       title: "Postures",
@@ -15,6 +18,7 @@ export const lists = {
       edit: "Edit posture",
       emptyTitle: "No postures yet",
       archivedTitle: "Archived postures",
+      archived: "“{{name}}” archived. It stays in past sessions.",
     },
     bodyArea: {
       title: "Body areas",
@@ -22,6 +26,7 @@ export const lists = {
       edit: "Edit body area",
       emptyTitle: "No body areas yet",
       archivedTitle: "Archived body areas",
+      archived: "“{{name}}” archived. It stays in past cycles.",
     },
   },
   item: {
@@ -38,7 +43,6 @@ export const lists = {
   toasts: {
     added: "“{{name}}” added.",
     deleted: "“{{name}}” deleted.",
-    archived: "“{{name}}” archived. It stays in past records.",
     restored: "“{{name}}” restored.",
     notRestored:
       "“{{name}}” is already in this list. Rename it to restore the other one.",
@@ -55,10 +59,11 @@ export const lists = {
   },
   standard: {
     load: "Load standard GPR lists",
-    offer: "Start with the standard GPR lists. You can change them at any time.",
+    offer:
+      "Start with the standard GPR lists. You can change them at any time.",
     writeOwn: "Write my own list",
-    missing_one: "Adds {{count, number}} item that your lists lack",
-    missing_other: "Adds {{count, number}} items that your lists lack",
+    missing_one: "Adds {{count, number}} missing item",
+    missing_other: "Adds {{count, number}} missing items",
     loaded_one: "{{count, number}} standard item added.",
     loaded_other: "{{count, number}} standard items added.",
     names: {
