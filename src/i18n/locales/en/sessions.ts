@@ -1,1 +1,61 @@
-export const sessions = {} as const;
+export const sessions = {
+  title: "Session",
+  numberedTitle: "Session {{number, number}}",
+  sameAsLast: {
+    action: "Same as last",
+    copied: "Copied from {{date}}.",
+    replaced: "Your marks were replaced with those of {{date}}.",
+  },
+  menu: {
+    changeDate: "Change date",
+    datePickerTitle: "Session date",
+    dateChanged: "Session moved to {{date}}.",
+    delete: "Delete session",
+    deleteTitle: "Delete the session of {{date}}?",
+    deleteMessage:
+      "Its assessments, notes and images are deleted from all your devices. This can’t be undone.",
+    deleted: "Session deleted.",
+  },
+  notes: {
+    title: "Notes",
+    label: "Session notes",
+    emptySummary: "No notes yet",
+    placeholder: "What the patient reports, and what to check next time",
+    earlier: "Earlier notes",
+  },
+  scoliosis: {
+    title: "Scoliosis overview",
+    emptySummary: "Add the curve and measurements",
+    curveSection: "Curve",
+    measurementSection: "Measurements",
+    measurementDescription: "Leave empty what you didn’t measure.",
+    fields: {
+      curveType: "Curve type",
+      side: "Side of the convexity",
+      cobbDeg: "Cobb angle",
+      secondCobbDeg: "Second Cobb angle",
+      gibbosityMm: "Gibbosity height",
+      trunkRotationDeg: "Trunk rotation",
+      notes: "Scoliosis notes",
+    },
+    sideHint: "The patient’s side that the curve bulges toward.",
+    doubleSideHint: "The patient’s side that the first curve bulges toward.",
+    lastValue: "{{value}} on {{date}}",
+    notesPlaceholder: "X-ray date, brace, Risser sign",
+    curveTypes: {
+      thoracic: "Thoracic",
+      lumbar: "Lumbar",
+      thoracolumbar: "Thoracolumbar",
+      double: "Double",
+    },
+    curveSummaries: {
+      thoracic: "Thoracic curve",
+      lumbar: "Lumbar curve",
+      thoracolumbar: "Thoracolumbar curve",
+      double: "Double curve",
+    },
+    sides: { left: "Left", right: "Right" },
+    sideSummaries: { left: "Left convexity", right: "Right convexity" },
+    diagram: { caption: "From behind", left: "L", right: "R" },
+  },
+} as const;

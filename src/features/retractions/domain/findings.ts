@@ -1,0 +1,50 @@
+import type { TFunction } from "i18next";
+
+import {
+  EXAM_TABLES,
+  type ExamCell,
+  TABLE_IDS,
+  type TableId,
+} from "./exam-tables";
+
+interface Finding extends ExamCell {
+  readonly tableId: TableId;
+}
+
+const ALL_FINDINGS: readonly Finding[] = TABLE_IDS.flatMap((tableId) =>
+  EXAM_TABLES[tableId]
+    .flatMap(({ rows }) => rows)
+    .flatMap(({ cells }) => cells)
+    .map((cell) => ({ ...cell, tableId })),
+);
+
+/** Returns the highlighted cells in table order, and skips ids that this version does not know. */
+export function getFindings(cellIds: readonly string[]): Finding[] {
+  return ALL_FINDINGS.filter(({ id }) => cellIds.includes(id));
+}
+
+export function countTableFindings(
+  cellIds: readonly string[],
+  tableId: TableId,
+): number {
+  return getFindings(cellIds).filter((finding) => finding.tableId === tableId)
+    .length;
+}
+
+/** "6 areas:" */
+export function formatTablePrefix(
+  tableId: TableId,
+  t: TFunction<"retractions">,
+): string {
+  return t("tablePrefix", { table: t(`tables.${tableId}`) });
+}
+
+/** Returns labels such as "6 areas: Flat back", in table order. */
+export function describeFindings(
+  cellIds: readonly string[],
+  t: TFunction<"retractions">,
+): string[] {
+  return getFindings(cellIds).map(
+    ({ id, tableId }) => `${formatTablePrefix(tableId, t)} ${t(`cells.${id}`)}`,
+  );
+}
