@@ -72,3 +72,7 @@ class RateLimitError(ApiError):
 
     def get_headers(self) -> dict[str, str]:
         return {"Retry-After": str(self.retry_after_seconds)}
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503

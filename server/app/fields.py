@@ -84,6 +84,6 @@ Timestamp = Annotated[
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
-JsonObject = Annotated[dict[str, object], AfterValidator(validate_storable_json)]
+StorableJsonObject = Annotated[dict[str, object], AfterValidator(validate_storable_json)]
 Identifier = Annotated[str, Field(min_length=1, max_length=128), Storable]
 Language = Literal["en", "it", "fr", "es", "pt-BR"]

@@ -1,9 +1,9 @@
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -18,12 +18,18 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     media_directory: Path
-    smtp_host: str = "localhost"
+    smtp_host: str = ""
     smtp_port: int = 587
-    smtp_sender: str = "aplomb@localhost"
+    smtp_sender: str = ""
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+
+    @model_validator(mode="after")
+    def validate_smtp_sender(self) -> Self:
+        if self.smtp_host and "@" not in self.smtp_sender:
+            raise ValueError("SMTP_SENDER must be an email address when SMTP_HOST is set")
+        return self
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

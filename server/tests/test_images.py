@@ -132,3 +132,11 @@ def test_delete_removes_only_the_files_under_it(device, rows, patient, owner_dir
     device.delete_row(collection, rows[collection])
 
     assert [path.name for path in owner_directory.iterdir()] == [unrelated_image["storageKey"]]
+
+
+def test_delete_succeeds_when_the_file_cannot_be_removed(device, rows, owner_directory):
+    path = owner_directory / rows["images"]["storageKey"]
+    path.unlink()
+    path.mkdir()
+
+    assert device.delete_row("images", rows["images"]).status_code == 200

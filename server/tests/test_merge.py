@@ -140,3 +140,11 @@ def test_unknown_base_value_path_returns_422(device, patient):
     response = device.put_row("patients", patient | {"baseValues": {"history": {}}})
 
     assert get_error_location(response) == "body.baseValues"
+
+
+def test_edit_that_corrects_a_refused_value_is_accepted(device, patient):
+    edit = build_edit(patient | {"notes": "\x00\ud83d"}, notes="Corrected")
+
+    response = device.send_raw_json("PUT", f"/patients/{patient['id']}", edit)
+
+    assert [row["notes"] for row in get_rows(response.json(), "patients")] == ["Corrected"]

@@ -130,3 +130,9 @@ def test_email_is_in_the_requested_language(device, inbox, language, expected_su
 
     assert message["Subject"] == expected_subject
     assert confirm_reset(device, extract_code(message)) == 204
+
+
+def test_request_without_an_smtp_host_returns_503(create_device, start_api_server):
+    device = create_device(start_api_server(smtp_host=""))
+
+    assert device.post("/auth/reset", json={"email": device.user["email"]}).status_code == 503

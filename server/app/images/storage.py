@@ -60,7 +60,9 @@ async def stream_file(path: Path) -> AsyncIterator[bytes]:
 def delete_image_files(*, media_directory: Path, owner_id: UUID, image_ids: Iterable[UUID]) -> None:
     for image_id in image_ids:
         path = get_image_path(media_directory=media_directory, owner_id=owner_id, image_id=image_id)
-        path.unlink(missing_ok=True)
+        # The delete is committed and must not fail now. The orphan job retries, and logs a failure.
+        with suppress(OSError):
+            path.unlink()
 
 
 def delete_owner_directory(*, media_directory: Path, owner_id: UUID) -> None:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, StrictBool, field_validator
 
-from app.fields import ApiModel, CalendarDate, Identifier, JsonObject, Storable, Timestamp
+from app.fields import ApiModel, CalendarDate, Identifier, Storable, StorableJsonObject, Timestamp
 from app.records import values
 from app.records.keys import Collection, RecordKey
 
@@ -13,7 +13,8 @@ from app.records.keys import Collection, RecordKey
 class RecordWrite(ApiModel):
     id: UUID | None = Field(default=None, description="If present, equals the id in the path.")
     updated_at: Timestamp
-    base_values: JsonObject | None = Field(
+    # Base values are only compared. The edit that corrects a refused value has it as its base.
+    base_values: dict[str, object] | None = Field(
         default=None,
         description="The value of each changed field before the edit. Selects a merge by field.",
     )
@@ -171,7 +172,7 @@ class ConflictFields(ApiModel):
     collection: Collection
     record_id: UUID
     patient_id: UUID | None
-    discarded_values: JsonObject
+    discarded_values: StorableJsonObject
 
 
 class ConflictWrite(ConflictFields, RecordWrite):

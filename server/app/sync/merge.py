@@ -14,16 +14,15 @@ class MergeResult:
     discarded_values: dict[str, object] = field(default_factory=dict)
 
 
-def normalize_value(value: object) -> object:
-    """Return the JSON form of `value`, in which a null member equals an omitted one."""
-    json_value = to_jsonable_python(value)
-    if isinstance(json_value, dict):
-        return {name: member for name, member in json_value.items() if member is not None}
-    return json_value
+def drop_null_members(value: object) -> object:
+    if isinstance(value, dict):
+        return {name: member for name, member in value.items() if member is not None}
+    return value
 
 
-def is_same_value(left: object, right: object) -> bool:
-    return left == right or normalize_value(left) == normalize_value(right)
+def matches_json(value: object, json_value: object) -> bool:
+    """Compare in JSON form. A null member equals an omitted one, as it does in a request."""
+    return drop_null_members(to_jsonable_python(value)) == drop_null_members(json_value)
 
 
 def merge_fields(
@@ -38,9 +37,9 @@ def merge_fields(
     result = MergeResult()
     for path in changed_paths:
         stored_value, incoming_value = stored_values[path], incoming_values[path]
-        if is_same_value(stored_value, incoming_value):
+        if matches_json(stored_value, to_jsonable_python(incoming_value)):
             continue
-        if path in base_values and is_same_value(stored_value, base_values[path]):
+        if path in base_values and matches_json(stored_value, base_values[path]):
             result.applied_values[path] = incoming_value
         elif is_incoming_newer:
             result.applied_values[path] = incoming_value

@@ -37,6 +37,7 @@ def create_temporary_database(revision="head"):
     try:
         # A zone far from UTC exposes any date or timestamp that depends on the server's zone.
         execute_sql(ADMIN_DATABASE_URL, f"ALTER DATABASE {name} SET timezone = 'Pacific/Auckland'")
+        execute_sql(ADMIN_DATABASE_URL, f"ALTER DATABASE {name} SET synchronous_commit = off")
         command.upgrade(create_alembic_config(database_url), revision)
         yield database_url
     finally:

@@ -31,6 +31,8 @@ class Device(httpx2.Client):
             headers={"X-Device-Id": factories.create_id()},
             timeout=TIMEOUT_SECONDS,
             trust_env=False,
+            # The test server speaks plain HTTP, and loading root certificates is slow.
+            verify=False,
         )
 
     def store_auth(self, auth):
