@@ -5,8 +5,8 @@ import type {
   ImageSize,
   ResizeImageRequest,
 } from "../core/services/media-services";
+import { createTaskQueue } from "../core/storage/task-queue";
 import { moveTemporaryFile } from "./file-operations";
-import { createSerialQueue } from "./serial-queue";
 
 // With 0, both platforms apply all eight EXIF orientations. Any other value discards the orientation on iOS.
 const ROTATION_DEG = 0;
@@ -43,6 +43,6 @@ async function resizeImage({
 
 export function createImageResizer(): ImageResizer {
   // Several decoded photos at once can exhaust the memory.
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = createTaskQueue();
   return { resizeImage: (request) => enqueueTask(() => resizeImage(request)) };
 }

@@ -3,8 +3,8 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
 import type { KeyValueStorage } from "../core/services/storage-services";
+import { createTaskQueue } from "../core/storage/task-queue";
 import { createDirectoryWithoutBackup } from "./file-operations";
-import { createSerialQueue } from "./serial-queue";
 
 // Each key is one SQL variable, and SQLite allows 999 of them before Android 12.
 const MAX_KEYS_PER_QUERY = 900;
@@ -20,7 +20,7 @@ function splitIntoBatches(keys: readonly string[]): string[][] {
 export function createKeyValueStorage(): KeyValueStorage {
   const database = createAsyncStorage("records");
   // AsyncStorage runs concurrent calls in no defined order.
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = createTaskQueue();
   let needsBackupExclusion = Platform.OS === "ios";
 
   async function excludeDatabaseFromBackups(): Promise<void> {

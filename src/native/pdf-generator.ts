@@ -5,9 +5,9 @@ import type {
   GeneratePdfResult,
   PdfGenerator,
 } from "../core/services/document-services";
+import { createTaskQueue } from "../core/storage/task-queue";
 import { moveTemporaryFile } from "./file-operations";
 import { hasErrorCode } from "./native-error";
-import { createSerialQueue } from "./serial-queue";
 
 const A4_WIDTH_PT = 595;
 const A4_HEIGHT_PT = 842;
@@ -54,6 +54,6 @@ async function generatePdf(
 
 export function createPdfGenerator(): PdfGenerator {
   // The library has one web view and one pending promise.
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = createTaskQueue();
   return { generatePdf: (request) => enqueueTask(() => generatePdf(request)) };
 }
