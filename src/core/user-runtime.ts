@@ -131,7 +131,7 @@ export function createUserRuntime({
   let activeLoad: Promise<void> | null = null;
 
   function onRecordsDeleted(patientId: string): Promise<void> {
-    // The deletion itself is saved. The next one under this patient repeats the cleanup.
+    // The deletion itself is saved, and sending it repeats the cleanup.
     return imageFiles.deleteUnusedFiles(patientId).catch(() => undefined);
   }
 
@@ -181,7 +181,7 @@ export function createUserRuntime({
     reviewActions: createReviewActions({
       ...dependencies,
       saveRecords,
-      onRecordsDeleted,
+      imageFiles,
     }),
     imageActions: createImageActions({
       ...dependencies,

@@ -101,7 +101,7 @@ export async function launchDevice(practice: Practice) {
     },
     async signIn(credentials = practice.credentials) {
       const result = await runtime.authActions.signIn(credentials);
-      await device.waitUntilIdle();
+      await advanceTime();
       return result;
     },
     async restart() {
@@ -110,7 +110,7 @@ export async function launchDevice(practice: Practice) {
       services.keyValueStorage.stopAfterWrites(null);
       runtime = createAppRuntime(services);
       await runtime.start();
-      await device.waitUntilIdle();
+      await advanceTime();
     },
     async pickImage(kind: "photo" | "corrupt" = "photo") {
       services.imagePicker.enqueueSelection([kind]);

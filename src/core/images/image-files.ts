@@ -42,6 +42,8 @@ export interface ImageFiles {
     image: ImageReference,
     variant: ImageVariant,
   ): string | undefined;
+  deleteFiles(image: ImageReference): Promise<void>;
+  /** Keeps the files of displayed images and of pending or refused uploads. */
   deleteUnusedFiles(patientId: string): Promise<void>;
   /** Makes unfinished imports and downloads discard their files. */
   close(): void;
@@ -75,6 +77,16 @@ export function createImageFiles({
     variant: ImageVariant,
   ): FileLocation {
     return getImageLocation(userId, image, variant);
+  }
+
+  function deleteFile(location: FileLocation): Promise<void> {
+    urisByPath.delete(location.path);
+    return fileStorage.deletePath(location);
+  }
+
+  async function deleteFiles(image: ImageReference): Promise<void> {
+    await deleteFile(getLocation(image, "thumbnail"));
+    await deleteFile(getLocation(image, "full"));
   }
 
   async function discardFileIfClosed(location: FileLocation): Promise<void> {
@@ -128,13 +140,11 @@ export function createImageFiles({
     const { uploads, refused } = queue.store.getState();
     const usedIds = new Set([
       ...view.images.map((image) => image.id),
-      ...[...uploads, ...refused].map((entry) => entry.recordId),
+      ...[...uploads, ...refused].filter((entry) => entry.method === "upload").map((entry) => entry.recordId),
     ]);
     for (const fileName of fileNames) {
       if (usedIds.has(getImageId(fileName))) continue;
-      const location = joinPath(directory, fileName);
-      urisByPath.delete(location.path);
-      await fileStorage.deletePath(location);
+      await deleteFile(joinPath(directory, fileName));
     }
   }
 
@@ -146,7 +156,7 @@ export function createImageFiles({
         try {
           await writeThumbnail(image);
         } catch (error) {
-          await fileStorage.deletePath(getLocation(image, "full"));
+          await deleteFiles(image);
           throw error;
         }
         return register(size);
@@ -167,6 +177,7 @@ export function createImageFiles({
     },
     getLoadedUri: (image, variant) =>
       urisByPath.get(getLocation(image, variant).path),
+    deleteFiles,
     deleteUnusedFiles: (patientId) =>
       enqueueFileTask(() => deleteUnusedFiles(patientId)),
     close() {

@@ -4,7 +4,7 @@ import type { EditableCollection } from "./empty-values";
 import { assignFields, normalizeFields } from "./fields";
 import type { PendingSave, PendingSaves } from "./pending-saves";
 import type { RecordActions } from "./record-actions";
-import { findRow } from "./record-set";
+import { findRow, getParentId } from "./record-set";
 import type { RowTypes, Scope } from "./record-types";
 import type { RecordViews } from "./record-views";
 import {
@@ -65,6 +65,7 @@ export function createFieldEditor<Name extends EditableCollection, Failure>(
   const draftStore = createStore<FieldDraft<Failure> | null>(() => null);
   const pendingSave: PendingSave = {
     recordId: key.recordId,
+    parentId: getParentId(emptyRow),
     flush: saveDraft,
     cancel: cancelSave,
   };

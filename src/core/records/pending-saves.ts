@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 /** Typed text that waits for its debounce delay. */
 export interface PendingSave {
   readonly recordId: string;
+  /** Identifies a record that its first save will create. */
+  readonly parentId: string | null;
   flush(): void;
   cancel(): void;
 }
@@ -12,7 +14,7 @@ export interface PendingSaves {
   addSave(save: PendingSave): void;
   removeSave(save: PendingSave): void;
   flushSaves(): void;
-  cancelSaves(recordIds: ReadonlySet<string>): void;
+  cancelSaves(recordIds: ReadonlySet<string | null>): void;
 }
 
 export function createPendingSaves(): PendingSaves {
@@ -33,7 +35,9 @@ export function createPendingSaves(): PendingSaves {
     },
     cancelSaves(recordIds) {
       for (const save of store.getState()) {
-        if (recordIds.has(save.recordId)) save.cancel();
+        if (recordIds.has(save.recordId) || recordIds.has(save.parentId)) {
+          save.cancel();
+        }
       }
     },
   };

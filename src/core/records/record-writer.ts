@@ -137,7 +137,13 @@ export function createRecordWriter({
 
   function queueDeletion(key: RecordKey): void {
     const view = records.getView(key.scope);
-    if (findRow(view, key) === undefined) return;
+    const isQueued = queue.store
+      .getState()
+      .writes.some(
+        ({ method, recordId }) =>
+          method === "delete" && recordId === key.recordId,
+      );
+    if (isQueued) return;
     records.appendWrite({
       ...createHeader(key),
       method: "delete",

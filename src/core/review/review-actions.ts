@@ -1,3 +1,4 @@
+import type { ImageFiles } from "../images/image-files";
 import { removeEntries, type RefusedEntry } from "../queue/queue-entry";
 import { requeueEntry } from "../queue/refusals";
 import type { WriteQueue } from "../queue/write-queue";
@@ -34,7 +35,7 @@ interface ReviewActionsOptions {
   readonly queue: WriteQueue;
   readonly clock: Clock;
   readonly saveRecords: RecordActions["saveRecords"];
-  onRecordsDeleted(patientId: string): Promise<void>;
+  readonly imageFiles: ImageFiles;
 }
 
 function collectValues(
@@ -49,7 +50,7 @@ export function createReviewActions({
   queue,
   clock,
   saveRecords,
-  onRecordsDeleted,
+  imageFiles,
 }: ReviewActionsOptions): ReviewActions {
   function findEntry(item: RefusedItem): RefusedEntry | undefined {
     return queue.store.getState().refused.find(({ id }) => id === item.id);
@@ -73,12 +74,16 @@ export function createReviewActions({
       return queue.saveState();
     },
     async discardItem(item) {
-      removeItem(item);
-      const result = await queue.saveState();
-      if (result === "saved" && item.type === "refused-upload") {
-        await onRecordsDeleted(item.image.patientId);
+      try {
+        // First, so that an interruption leaves no photo that the app has forgotten.
+        if (item.type === "refused-upload")
+          await imageFiles.deleteFiles(item.image);
+      } catch {
+        // The item stays in the list. The caller reports the result.
+        return "failed";
       }
-      return result;
+      removeItem(item);
+      return queue.saveState();
     },
     confirmDeletion(item) {
       removeItem(item);

@@ -82,6 +82,7 @@ export function createPersistedStore<State extends object>(
     if (!store.persist.hasHydrated()) {
       throw new Error(`reading store ${name} failed`);
     }
+    saveStatusStore.setState("saved");
   }
 
   return { store, saveStatusStore, loadState, saveState };

@@ -123,6 +123,10 @@ export async function pushNextBatch(context: SyncContext): Promise<void> {
   if (failure) throw new ApiError(failure.status);
   if (response.changeSet !== null)
     await applyChangeSet(context, response.changeSet);
+  // The tombstone of an image that was never uploaded names no patient.
+  for (const { method, scope } of entries) {
+    if (method === "delete") await context.imageFiles.deleteUnusedFiles(scope);
+  }
   records.updateQueue(scopes, (lists) =>
     dequeueEntries(context, lists, response),
   );
