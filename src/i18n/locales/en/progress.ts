@@ -1,1 +1,40 @@
-export const progress = {} as const;
+export const progress = {
+  metricChoice: "Measurement to chart",
+  jointChoice: "Joint to chart",
+  unnamedJoint: "No joint named",
+  metrics: {
+    pain: "Pain",
+    tests: "Rebalancing",
+    angle: "Angle",
+    cobb: "Cobb angle",
+    gibbosity: "Gibbosity",
+  },
+  titles: {
+    pain: "Pain (NRS)",
+    tests: "Incorrect postures",
+    angle: "Compensation angle",
+    cobb: "Cobb angle",
+    gibbosity: "Gibbosity height",
+  },
+  lines: {
+    pre: "Pre",
+    post: "Post",
+    cobbDeg: "Cobb angle",
+    secondCobbDeg: "Second curve",
+    gibbosityMm: "Gibbosity",
+  },
+  lineValue: "{{line}} {{value}}",
+  session: "Session {{number, number}}",
+  sessionCount_one: "in {{count, number}} session",
+  sessionCount_other: "in {{count, number}} sessions",
+  trend_one: "{{first}} to {{last}} in {{count, number}} session",
+  trend_other: "{{first}} to {{last}} in {{count, number}} sessions",
+  previousSession: "Previous values",
+  nextSession: "Next values",
+  allValues: "List all values",
+  empty: {
+    title: "No progress to chart yet",
+    message:
+      "Pain, postures and angles appear here once a session records them.",
+  },
+} as const;

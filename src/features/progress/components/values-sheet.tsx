@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ListCard } from "../../../components/list-card";
+import { rowStyles } from "../../../components/row-styles";
+import { Sheet } from "../../../components/sheet";
+import { Text } from "../../../components/text";
+import {
+  getRecordedIndexes,
+  type ProgressSeries,
+} from "../domain/progress-series";
+import { useProgressFormatter } from "../hooks/use-progress-formatter";
+
+interface ValuesSheetProps {
+  readonly series: ProgressSeries;
+  readonly onClose: () => void;
+}
+
+/** The chart as text, newest session first. */
+export function ValuesSheet({ series, onClose }: ValuesSheetProps): ReactNode {
+  const { formatTitle, describeSession, describeValues } =
+    useProgressFormatter();
+
+  return (
+    <Sheet title={formatTitle(series)} onClose={onClose}>
+      <ListCard>
+        {getRecordedIndexes(series)
+          .reverse()
+          .map((index) => (
+            <View key={index} accessible style={[rowStyles.row, styles.row]}>
+              <Text variant="caption" color="textSecondary">
+                {describeSession(series, index)}
+              </Text>
+              <Text variant="bodyStrong">{describeValues(series, index)}</Text>
+            </View>
+          ))}
+      </ListCard>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: "wrap", justifyContent: "space-between", rowGap: 0 },
+});
