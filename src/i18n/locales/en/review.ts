@@ -1,9 +1,138 @@
 export const review = {
+  title: "Changes to review",
+  itemCount_one: "{{count, number}} change",
+  itemCount_other: "{{count, number}} changes",
+  emptyTitle: "Nothing to review",
+  emptyMessage:
+    "If a change can’t be synced, or two devices disagree, it waits for you here.",
   badge: "Needs review",
   announcement: {
     message_one: "{{count, number}} change needs your review",
     message_other: "{{count, number}} changes need your review",
     action: "Review",
+  },
+  causes: {
+    conflict: {
+      title: "Two versions",
+      message: "This was changed on two devices. Choose the version to keep.",
+    },
+    invalid: {
+      title: "Not accepted",
+      message:
+        "The server didn’t accept this change, so it’s only on this device. Correct it, or send it again.",
+    },
+    outdated: {
+      title: "Newer version exists",
+      message:
+        "Another device saved this record after you. Send your change again, or discard it.",
+    },
+    deleted: {
+      title: "Record deleted",
+      message:
+        "This belongs to a record that was deleted on another device, so it couldn’t be saved.",
+    },
+    "invalid-image": {
+      title: "Not uploaded",
+      message:
+        "The server didn’t accept this image, so it’s only on this device.",
+    },
+    "file-missing": {
+      title: "File missing",
+      message:
+        "This image is no longer on this device, so it can’t be uploaded.",
+    },
+    "refused-deletion": {
+      title: "Not deleted",
+      message:
+        "You deleted this, but the patient’s records changed on another device in the meantime. Check it before you decide.",
+    },
+  },
+  records: {
+    patient: "Patient record",
+    deletedPatient: "Deleted patient",
+    cycle: "Cycle",
+    datedCycle: "Cycle from {{date}}",
+    session: "Session",
+    datedSession: "Session of {{date}}",
+    rebalancing: { pre: "Rebalancing, Pre", post: "Rebalancing, Post" },
+    image: "Image",
+    profile: "Your profile",
+    conflict: "Choice between two versions",
+  },
+  fields: {
+    unknown: "Other detail",
+    photo: "Photo",
+    sessionDate: "Date",
+    photoFamilies: "Posture families from the photo",
+    interviewFamilies: "Posture families from the interview",
+    scoliosisEnabled: "Scoliosis overview turned on",
+    view: "View",
+    phase: "Phase",
+    measuredAngle: "Measured angle",
+    plumbLine: "Plumb line",
+    archivedItem: "Archived",
+    deletedItem: "Deleted",
+    profile: {
+      name: "Name",
+      practiceName: "Practice name",
+      registrationNumber: "Registration number",
+      phone: "Phone",
+      email: "Email",
+      address: "Address",
+    },
+  },
+  values: {
+    empty: "(empty)",
+    yes: "Yes",
+    no: "No",
+    pair: "{{label}}: {{value}}",
+    pain: "{{nrs, number}} out of 10",
+    views: {
+      front: "Front",
+      back: "Back",
+      left: "Left side",
+      right: "Right side",
+    },
+    plumbLine: "{{pixels, number}} px from the left edge",
+    listRank: "Number {{rank, number}} in the list",
+    unknownItem: "An item that hasn’t synced yet",
+    imageUnavailable: "Image unavailable",
+    needsUpdate: "Update Aplomb to see this.",
+  },
+  conflict: {
+    currentValue: "Current version",
+    discardedValue: "Other version",
+    save_one: "Keep this version",
+    save_other: "Keep these versions",
+  },
+  actions: { correct: "Correct", retry: "Send again", discard: "Discard" },
+  discard: {
+    "refused-edit": {
+      title: "Discard this change?",
+      message:
+        "What you entered will be lost. To keep any of it, first press and hold the text to copy it.",
+      confirm: "Discard change",
+    },
+    "refused-upload": {
+      title: "Discard this image?",
+      message: "It was never uploaded, so it can’t be recovered.",
+      confirm: "Discard image",
+    },
+  },
+  deletion: {
+    keep: "Keep it",
+    delete: "Delete anyway",
+    title: "Delete it anyway?",
+    message:
+      "{{record}}, {{patient}}: everything in it will be deleted from all your devices, with the latest changes. This can’t be undone.",
+  },
+  outcomes: {
+    retried: "Queued to send again.",
+    discarded: "Discarded.",
+    kept: "The record was kept.",
+    deleted: "The record was deleted.",
+    resolved: "Your choice was saved.",
+    failed: "That couldn’t be saved on this device.",
   },
   sync: {
     title: "Sync status",

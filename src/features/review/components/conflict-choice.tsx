@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "../../../components/button";
+import { CheckMark } from "../../../components/checkbox-row";
+import { Text } from "../../../components/text";
+import { Touchable } from "../../../components/touchable";
+import { useReviewActions } from "../../../core/review/review-hooks";
+import type { ConflictItem } from "../../../core/review/review-items";
+import { createThemedStyles } from "../../../theme/create-themed-styles";
+import { radii, sizes, spacing } from "../../../theme/tokens";
+import { describeValue, getFieldLabel } from "../domain/describe-field";
+import type { DescriptionContext } from "../domain/description-context";
+import { useReportOutcome } from "../hooks/use-report-outcome";
+import { FieldValue } from "./field-value";
+
+const SIDES = ["currentValue", "discardedValue"] as const;
+
+type SidesByField = Readonly<Record<string, (typeof SIDES)[number]>>;
+
+interface ConflictChoiceProps {
+  readonly item: ConflictItem;
+  readonly context: DescriptionContext;
+}
+
+export function ConflictChoice({
+  item,
+  context,
+}: ConflictChoiceProps): ReactNode {
+  const { t } = context;
+  const styles = useStyles();
+  const actions = useReviewActions();
+  const reportOutcome = useReportOutcome();
+  // Nothing is preselected: a double tap must not settle the card that takes this one's position.
+  const [chosenSides, setChosenSides] = useState<SidesByField>({});
+  const fieldNames = item.fields.map(({ field }) => field);
+
+  function saveChoice(): Promise<void> {
+    const restoredFields = fieldNames.filter(
+      (field) => chosenSides[field] === "discardedValue",
+    );
+    return reportOutcome(
+      actions.resolveConflict(item, restoredFields),
+      "resolved",
+    );
+  }
+
+  return (
+    <>
+      {item.fields.map(({ field, ...values }) => {
+        const label = getFieldLabel(item.collection, field, context);
+        return (
+          <View
+            key={field}
+            role="radiogroup"
+            aria-label={label}
+            style={styles.field}
+          >
+            <Text variant="bodyStrong">{label}</Text>
+            {SIDES.map((side) => {
+              const isChosen = chosenSides[field] === side;
+              return (
+                <Touchable
+                  key={side}
+                  role="radio"
+                  aria-checked={isChosen}
+                  onPress={() =>
+                    setChosenSides((sides) => ({ ...sides, [field]: side }))
+                  }
+                  style={[styles.option, isChosen && styles.chosenOption]}
+                >
+                  <CheckMark role="radio" isChecked={isChosen} />
+                  <View style={styles.value}>
+                    <FieldValue
+                      label={t(`conflict.${side}`)}
+                      value={describeValue(
+                        item.collection,
+                        field,
+                        values[side],
+                        context,
+                      )}
+                    />
+                  </View>
+                </Touchable>
+              );
+            })}
+          </View>
+        );
+      })}
+      <Button
+        label={t("conflict.save", { count: fieldNames.length })}
+        disabled={fieldNames.some((field) => !chosenSides[field])}
+        onPress={saveChoice}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: spacing.sm },
+  option: {
+    flexDirection: "row",
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  chosenOption: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+  value: { flex: 1 },
+}));
