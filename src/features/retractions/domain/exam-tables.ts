@@ -59,7 +59,7 @@ function buildSideSection(
   };
 }
 
-export const SIX_AREAS_SECTION = buildChainSection([
+const SIX_AREAS_SECTION = buildChainSection([
   [
     "neck",
     "six-areas-cervical-hypolordosis",
@@ -100,14 +100,14 @@ export const EXAM_TABLES: Record<TableId, readonly ExamSection[]> = {
     ]),
     buildSideSection([
       ["tilt", "cervical-lateral-flexion", []],
-      ["rotation", "cervical-rotation", []],
+      ["headRotation", "cervical-rotation", []],
     ]),
   ],
   shoulder: [
     buildSideSection([
       ["height", "shoulder-elevation", [1, 3]],
       ["rounding", "shoulder-protraction", [1, 3]],
-      ["rotation", "shoulder-internal-rotation", [2, 4]],
+      ["armRotation", "shoulder-internal-rotation", [2, 4]],
       ["abduction", "shoulder-abduction-restriction", [2, 4]],
       ["elbow", "shoulder-elbow-flexion", [1, 3]],
       ["scapula", "shoulder-scapular-winging", []],

@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import {
   EXAM_TABLES,
   type ExamCell,
+  type ExamRow,
   TABLE_IDS,
   type TableId,
 } from "./exam-tables";
@@ -10,6 +11,9 @@ import {
 interface Finding extends ExamCell {
   readonly tableId: TableId;
 }
+
+/** Whether each cell of a row is highlighted, in column order. */
+export type RowHighlights = readonly [boolean, boolean];
 
 const ALL_FINDINGS: readonly Finding[] = TABLE_IDS.flatMap((tableId) =>
   EXAM_TABLES[tableId]
@@ -47,4 +51,11 @@ export function describeFindings(
   return getFindings(cellIds).map(
     ({ id, tableId }) => `${formatTablePrefix(tableId, t)} ${t(`cells.${id}`)}`,
   );
+}
+
+export function getRowHighlights(
+  { cells: [firstCell, secondCell] }: ExamRow,
+  cellIds: readonly string[],
+): RowHighlights {
+  return [cellIds.includes(firstCell.id), cellIds.includes(secondCell.id)];
 }

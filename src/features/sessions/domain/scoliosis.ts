@@ -54,6 +54,33 @@ export function getVisibleScoliosis(session: Session): Scoliosis | null {
     : { ...scoliosis, secondCobbDeg: null };
 }
 
+export function hasScoliosisValues(scoliosis: Scoliosis): boolean {
+  return Object.values(scoliosis).some(
+    (value) => value !== null && value !== "",
+  );
+}
+
+/** Returns the measurements that apply to the curve, in form order. */
+export function getMeasurementFields({
+  curveType,
+}: Scoliosis): MeasurementField[] {
+  return MEASUREMENT_FIELDS.filter(
+    (field) => field !== "secondCobbDeg" || curveType === "double",
+  );
+}
+
+/** Returns the newest value of `field`. `earlierSessions` must be ordered newest first. */
+export function findLastMeasurement(
+  earlierSessions: readonly Session[],
+  field: MeasurementField,
+): { date: string; value: number } | undefined {
+  for (const session of earlierSessions) {
+    const value = getVisibleScoliosis(session)?.[field] ?? null;
+    if (value !== null) return { date: session.date, value };
+  }
+  return undefined;
+}
+
 export function buildScoliosisChanges(
   session: Session,
   changes: Partial<Scoliosis>,
@@ -72,18 +99,27 @@ export function describeCurve(
   ]);
 }
 
+export function formatMeasurement(
+  field: MeasurementField,
+  value: number | null,
+  formatter: Formatter,
+): string {
+  return MEASUREMENT_RULES[field].unit === "degrees"
+    ? formatter.formatDegrees(value)
+    : formatter.formatMillimetres(value);
+}
+
 /** Omits the measurements that are not recorded. */
 export function describeMeasurements(
   scoliosis: Scoliosis,
   t: TFunction<"sessions">,
-  { formatDegrees, formatMillimetres }: Formatter,
+  formatter: Formatter,
 ): MeasurementDescription[] {
-  const formatters = { degrees: formatDegrees, millimetres: formatMillimetres };
   return MEASUREMENT_FIELDS.filter((field) => scoliosis[field] !== null).map(
     (field) => ({
       field,
       label: t(`scoliosis.fields.${field}`),
-      value: formatters[MEASUREMENT_RULES[field].unit](scoliosis[field]),
+      value: formatMeasurement(field, scoliosis[field], formatter),
     }),
   );
 }

@@ -13,7 +13,7 @@ export const sessions = {
     delete: "Delete session",
     deleteTitle: "Delete the session of {{date}}?",
     deleteMessage:
-      "Its assessments, notes and images are deleted from all your devices. This can’t be undone.",
+      "Its assessments, notes and images will be deleted too. This can’t be undone.",
     deleted: "Session deleted.",
   },
   notes: {
@@ -26,7 +26,8 @@ export const sessions = {
   scoliosis: {
     title: "Scoliosis overview",
     emptySummary: "Add the curve and measurements",
-    curveSection: "Curve",
+    valuesKept: "The values you entered are kept",
+    measurementPrefix: "{{label}}:",
     measurementSection: "Measurements",
     measurementDescription: "Leave empty what you didn’t measure.",
     fields: {

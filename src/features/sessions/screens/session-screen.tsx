@@ -1,0 +1,64 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "../../../components/icon-button";
+import type { StackScreenProps } from "../../../navigation/route-params";
+import { PrecautionsBanner } from "../../patients/components/precautions-banner";
+import { AssessmentScreen } from "../components/assessment-screen";
+import { SessionColumns } from "../components/session-columns";
+import { SessionGate } from "../components/session-gate";
+import { type MenuStep, SessionMenu } from "../components/session-menu";
+import { getSessionNumber } from "../domain/session-order";
+import type { SessionRecords } from "../domain/session-records";
+
+interface SessionOverviewProps {
+  readonly records: SessionRecords;
+}
+
+function SessionOverview({ records }: SessionOverviewProps): ReactNode {
+  const { t } = useTranslation(["sessions", "common"]);
+  const [menuStep, setMenuStep] = useState<MenuStep>("closed");
+  const { patient, sessions, session } = records;
+  const title = t("numberedTitle", {
+    number: getSessionNumber(sessions, session),
+  });
+
+  return (
+    <>
+      <AssessmentScreen
+        records={records}
+        title={title}
+        isWide
+        headerAction={
+          <IconButton
+            icon={Ellipsis}
+            label={t("common:actions.more")}
+            onPress={() => setMenuStep("actions")}
+          />
+        }
+      >
+        <PrecautionsBanner precautions={patient.precautions} />
+        <SessionColumns records={records} />
+      </AssessmentScreen>
+      <SessionMenu
+        session={session}
+        title={title}
+        step={menuStep}
+        onStepChange={setMenuStep}
+      />
+    </>
+  );
+}
+
+export function SessionScreen({
+  route,
+}: StackScreenProps<"Session">): ReactNode {
+  const { t } = useTranslation("sessions");
+
+  return (
+    <SessionGate {...route.params} title={t("title")}>
+      {(records) => <SessionOverview records={records} />}
+    </SessionGate>
+  );
+}
