@@ -1,5 +1,6 @@
 import type {
   IncorrectPosture,
+  Phase,
   RebalancingRecord,
 } from "../../../core/records/record-types";
 import { roundToOneDecimal } from "../../../i18n/decimal";
@@ -121,4 +122,18 @@ export function comparePostures({
     ),
     new: postEntries.filter((entry) => !includesPosture(preEntries, entry)),
   };
+}
+
+/** Returns 0 to 1. Tests have no fixed maximum, so their scale ends at the higher score. */
+export function getScaleFraction(
+  comparison: MetricComparison,
+  phase: Phase,
+): number {
+  const { metric, preValue, postValue } = comparison;
+  const maximums = {
+    tests: Math.max(preValue ?? 0, postValue ?? 0, 1),
+    pain: MAX_NRS,
+    angle: MAX_ANGLE_DEG,
+  };
+  return (comparison[`${phase}Value`] ?? 0) / maximums[metric];
 }

@@ -9,6 +9,10 @@ export interface PostureGroup {
   readonly postures: readonly ListItem[];
 }
 
+export function getPostureKey(entry: IncorrectPosture): string {
+  return `${entry.positionId}/${entry.postureId}`;
+}
+
 function isSamePosture(
   first: IncorrectPosture,
   second: IncorrectPosture,

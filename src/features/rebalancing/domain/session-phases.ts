@@ -3,6 +3,9 @@ import type {
   Phase,
   RebalancingRecord,
 } from "../../../core/records/record-types";
+import type { RecordTarget } from "../../../core/records/record-writes";
+
+export type PhaseTarget = RecordTarget<"rebalancing-records">;
 
 export const PHASES: readonly Phase[] = ["pre", "post"];
 
@@ -11,7 +14,7 @@ export type SessionPhases = Readonly<Record<Phase, RebalancingRecord | null>>;
 
 export const EMPTY_PHASES: SessionPhases = { pre: null, post: null };
 
-export function findPhaseRecord(
+function findPhaseRecord(
   records: readonly RebalancingRecord[],
   sessionId: string,
   phase: Phase,

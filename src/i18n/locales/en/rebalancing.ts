@@ -10,7 +10,7 @@ export const rebalancing = {
   shortMetrics: { tests: "Tests", pain: "Pain", angle: "Angle" },
   hints: {
     phaseValue: "{{phase}} {{value}}",
-    pre: "Last session: {{values}}",
+    pre: "On {{date}}: {{values}}",
     post: "This session: {{values}}",
   },
   pain: {
@@ -47,7 +47,6 @@ export const rebalancing = {
     none: "No incorrect postures",
     markedCount_one: "{{count, number}} marked",
     markedCount_other: "{{count, number}} marked",
-    checkboxLabel: "{{posture}} ({{position}})",
     markedInPre: "Marked in Pre",
     archived: "Archived",
     copyPre: "Same as Pre",
@@ -66,10 +65,10 @@ export const rebalancing = {
   },
   differences: {
     tests: {
-      increase_one: "{{amount}} more incorrect posture",
-      increase_other: "{{amount}} more incorrect postures",
-      decrease_one: "{{amount}} fewer incorrect posture",
-      decrease_other: "{{amount}} fewer incorrect postures",
+      increase_one: "{{amount}} more",
+      increase_other: "{{amount}} more",
+      decrease_one: "{{amount}} fewer",
+      decrease_other: "{{amount}} fewer",
     },
     pain: {
       increase_one: "{{amount}} point higher",

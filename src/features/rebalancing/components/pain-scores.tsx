@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text } from "../../../components/text";
+import { Touchable } from "../../../components/touchable";
+import { createThemedStyles } from "../../../theme/create-themed-styles";
+import { radii, spacing } from "../../../theme/tokens";
+import { useLayout } from "../../../theme/use-layout";
+import { MAX_NRS } from "../domain/compare-phases";
+
+export const SCORE_COUNT = MAX_NRS + 1;
+
+const SCORES = Array.from({ length: SCORE_COUNT }, (_score, index) => index);
+const WRAPPED_COLUMN_COUNT = 6;
+
+interface PainScoresProps {
+  readonly value: number | null;
+  readonly onChange: (score: number) => void;
+}
+
+/**
+ * The slider's numbers as buttons. Each is as wide as its slider step, like a
+ * keyboard key. Where that would be too narrow, they form two rows.
+ */
+export function PainScores({ value, onChange }: PainScoresProps): ReactNode {
+  const { t } = useTranslation("rebalancing");
+  const styles = useStyles();
+  const { isNarrow } = useLayout();
+
+  return (
+    <View role="radiogroup" style={styles.scores}>
+      {SCORES.map((score) => (
+        <Touchable
+          key={score}
+          role="radio"
+          aria-label={t("pain.score", { score, maximum: MAX_NRS })}
+          aria-checked={score === value}
+          onPress={() => onChange(score)}
+          style={isNarrow ? styles.wrappedTarget : styles.alignedTarget}
+        >
+          <View style={[styles.key, score === value && styles.selectedKey]}>
+            <Text
+              variant="bodyStrong"
+              color={score === value ? "onPrimary" : "text"}
+            >
+              {score}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scores: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  alignedTarget: { flex: 1, minWidth: 0 },
+  wrappedTarget: { width: `${Math.floor(100 / WRAPPED_COLUMN_COUNT)}%` },
+  key: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    margin: spacing.xs / 2,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceSubtle,
+  },
+  selectedKey: { backgroundColor: colors.primary },
+}));
