@@ -140,7 +140,9 @@ export function createImageFiles({
     const { uploads, refused } = queue.store.getState();
     const usedIds = new Set([
       ...view.images.map((image) => image.id),
-      ...[...uploads, ...refused].filter((entry) => entry.method === "upload").map((entry) => entry.recordId),
+      ...[...uploads, ...refused]
+        .filter((entry) => entry.method === "upload")
+        .map((entry) => entry.recordId),
     ]);
     for (const fileName of fileNames) {
       if (usedIds.has(getImageId(fileName))) continue;

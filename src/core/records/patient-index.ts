@@ -1,9 +1,12 @@
 import type { RecordSet } from "./record-set";
 import type { Patient, RebalancingRecord, Session } from "./record-types";
 
+export const RECENT_SESSION_DAYS = 7;
+const DAY_MS = 24 * 60 * 60_000;
+
 export type PatientName = Pick<Patient, "firstName" | "lastName">;
 
-export interface LatestSession extends Pick<
+export interface SessionSummary extends Pick<
   Session,
   "id" | "cycleId" | "date"
 > {
@@ -16,8 +19,11 @@ export interface PatientIndexEntry
   extends
     PatientName,
     Pick<Patient, "id" | "birthDate" | "photoKey" | "archived"> {
-  readonly hasOpenCycle: boolean;
-  readonly latestSession: LatestSession | null;
+  /** The start of the newest open cycle, or null when no cycle is open. */
+  readonly openCycleStartDate: string | null;
+  readonly latestSession: SessionSummary | null;
+  /** The sessions at most `RECENT_SESSION_DAYS` before `latestSession`, newest first. */
+  readonly earlierSessions: readonly SessionSummary[];
 }
 
 /** A joint label alone is not a measurement. */
@@ -29,14 +35,21 @@ export function isPhaseRecorded(record: RebalancingRecord): boolean {
   );
 }
 
-function pickLaterSession(first: Session, second: Session): Session {
-  if (first.date === second.date) return first.id > second.id ? first : second;
-  return first.date > second.date ? first : second;
+function findLatestDate(dates: readonly string[]): string | null {
+  return dates.reduce<string | null>(
+    (latest, date) => (latest === null || date > latest ? date : latest),
+    null,
+  );
 }
 
-function findLatestSession(set: RecordSet): LatestSession | null {
-  if (set.sessions.length === 0) return null;
-  const { id, cycleId, date } = set.sessions.reduce(pickLaterSession);
+function compareNewestFirst(first: Session, second: Session): number {
+  return first.date + first.id > second.date + second.id ? -1 : 1;
+}
+
+function summarizeSession(
+  set: RecordSet,
+  { id, cycleId, date }: Session,
+): SessionSummary {
   const phases = set["rebalancing-records"]
     .filter((record) => record.sessionId === id && isPhaseRecorded(record))
     .map((record) => record.phase);
@@ -49,10 +62,24 @@ function findLatestSession(set: RecordSet): LatestSession | null {
   };
 }
 
+function summarizeRecentSessions(set: RecordSet): SessionSummary[] {
+  const latestDate = findLatestDate(set.sessions.map(({ date }) => date));
+  if (latestDate === null) return [];
+  // Dates without a time parse as UTC midnight, so their difference is whole days.
+  const earliestTimeMs = Date.parse(latestDate) - RECENT_SESSION_DAYS * DAY_MS;
+  return set.sessions
+    .filter(({ date }) => Date.parse(date) >= earliestTimeMs)
+    .sort(compareNewestFirst)
+    .map((session) => summarizeSession(set, session));
+}
+
 /** Returns null when `set` holds no patient. */
 export function buildIndexEntry(set: RecordSet): PatientIndexEntry | null {
   const [patient] = set.patients;
   if (patient === undefined) return null;
+  const openCycles = set.cycles.filter(({ status }) => status === "open");
+  const [latestSession = null, ...earlierSessions] =
+    summarizeRecentSessions(set);
   return {
     id: patient.id,
     firstName: patient.firstName,
@@ -60,7 +87,10 @@ export function buildIndexEntry(set: RecordSet): PatientIndexEntry | null {
     birthDate: patient.birthDate,
     photoKey: patient.photoKey,
     archived: patient.archived,
-    hasOpenCycle: set.cycles.some((cycle) => cycle.status === "open"),
-    latestSession: findLatestSession(set),
+    openCycleStartDate: findLatestDate(
+      openCycles.map((cycle) => cycle.startDate),
+    ),
+    latestSession,
+    earlierSessions,
   };
 }

@@ -182,6 +182,22 @@ describe("the patient index", () => {
     expect(device.getIndex()[0].latestSession.date).toBe("2025-12-30");
   });
 
+  test("lists the sessions of the 7 days before the latest", async () => {
+    const { device, account, patient, cycle } = await setUpDevice();
+
+    account.seedRows({
+      sessions: ["2025-12-28", "2025-12-29", "2026-01-02"].map((date) =>
+        buildSession({ patientId: patient.id, cycleId: cycle.id, date }),
+      ),
+    });
+    await device.waitUntilIdle();
+
+    expect(device.getIndex()[0].earlierSessions).toMatchObject([
+      { date: "2026-01-02" },
+      { date: "2025-12-29" },
+    ]);
+  });
+
   test("follows a pull without loading the patient", async () => {
     const { device, account } = await setUpDevice();
     const [untouchedEntry] = device.getIndex();
@@ -196,7 +212,7 @@ describe("the patient index", () => {
     expect(device.getIndex()[0]).toBe(untouchedEntry);
     expect(device.getIndex()[1]).toMatchObject({
       birthDate: "1984-03-01",
-      hasOpenCycle: true,
+      openCycleStartDate: "2026-01-05",
     });
     expect(device.user.records.getCachedRows(patient.id)).toBeUndefined();
   });
