@@ -14,6 +14,7 @@ import { useToggleMark } from "../../sessions/hooks/use-session-marks";
 import { COUNT_STEPS, MARK_STEPS } from "../domain/assessment-steps";
 import { getFamilyName } from "../domain/family-names";
 import type { FamilyRow } from "../domain/family-rows";
+import { StepCount } from "./step-count";
 
 const COLUMN_WIDTHS = { photo: 46, interview: 56, exam: 48, rebalancing: 48 };
 const WIDE_COLUMN_WIDTH = 88;

@@ -12,7 +12,7 @@ import type { SessionRecords } from "../domain/session-records";
 const SAVE_INDICATOR = <SaveIndicator />;
 
 interface AssessmentScreenProps extends Omit<ScreenProps, "subtitle"> {
-  readonly records: SessionRecords;
+  readonly records: Pick<SessionRecords, "patient" | "session">;
   /** A change, such as another tab, remounts the content scrolled to its top. */
   readonly contentKey?: string;
 }

@@ -10,6 +10,8 @@ import type { StackParamList } from "../../../navigation/route-params";
 import { findNewestOpenCycle } from "../../cycles/domain/cycle-order";
 import { getCycleSessions } from "../domain/session-order";
 
+type NavigationMethod = "navigate" | "replace";
+
 /** Return these promises from `onPress`, so that the button ignores a second tap. */
 interface SessionStarter {
   /** Opens today's session in the newest open cycle, creating it if needed, or else the cycle form. */
@@ -17,7 +19,7 @@ interface SessionStarter {
   /** Creates a session dated today and opens it. `replace` removes the current screen from the stack. */
   addSession(
     cycleId: string,
-    navigationMethod?: "navigate" | "replace",
+    navigationMethod?: NavigationMethod,
   ): Promise<void>;
 }
 
@@ -35,10 +37,10 @@ export function useStartSession({
     return toCalendarDate(clock.getCurrentTime());
   }
 
-  const addSession: SessionStarter["addSession"] = async (
-    cycleId,
-    navigationMethod = "navigate",
-  ) => {
+  async function addSession(
+    cycleId: string,
+    navigationMethod: NavigationMethod = "navigate",
+  ): Promise<void> {
     const id = createRecordId();
     // After a failed storage write the session stays in memory, and its screen offers the retry.
     await createRecord("sessions", {
@@ -47,8 +49,10 @@ export function useStartSession({
       cycleId,
       date: getToday(),
     });
-    navigation[navigationMethod]("Session", { patientId, sessionId: id });
-  };
+    const params = { patientId, sessionId: id };
+    if (navigationMethod === "replace") navigation.replace("Session", params);
+    else navigation.navigate("Session", params);
+  }
 
   async function startSession(): Promise<void> {
     const cycle = findNewestOpenCycle(cycles);
