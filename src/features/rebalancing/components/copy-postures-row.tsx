@@ -11,6 +11,7 @@ import type {
   Phase,
 } from "../../../core/records/record-types";
 import { spacing } from "../../../theme/tokens";
+import { useCopyAction } from "../../sessions/hooks/use-copy-action";
 import { useSameAsLast } from "../../sessions/hooks/use-same-as-last";
 import { getPostureKey } from "../domain/incorrect-postures";
 
@@ -31,17 +32,24 @@ export function CopyPosturesRow({
   onSave,
 }: CopyPosturesRowProps): ReactNode {
   const { t } = useTranslation(["rebalancing", "sessions"]);
-  const wording =
-    phase === "post"
-      ? { label: t("postures.copyPre"), message: t("postures.copiedPre") }
-      : undefined;
-  const action = useSameAsLast({
-    source,
+  const label = t(
+    phase === "pre" ? "sessions:sameAsLast.action" : "postures.copyPre",
+  );
+  const options = {
     currentItems: entries,
     getItemKey: getPostureKey,
     saveItems: onSave,
-    wording,
-  });
+  };
+  const actions = {
+    pre: useSameAsLast({ ...options, source }),
+    post: useCopyAction({
+      ...options,
+      label,
+      message: t("postures.copiedPre"),
+      sourceItems: source.items,
+    }),
+  };
+  const action = actions[phase];
 
   return (
     <Touchable
@@ -50,10 +58,7 @@ export function CopyPosturesRow({
       style={rowStyles.row}
     >
       <Icon icon={Copy} color="primary" size={spacing.xl} />
-      <RowText
-        title={wording?.label ?? t("sessions:sameAsLast.action")}
-        color="primary"
-      />
+      <RowText title={label} color="primary" />
     </Touchable>
   );
 }
