@@ -10,6 +10,7 @@ import type { ListItem } from "../core/api/generated";
 type PatientParams = { patientId: string };
 type SessionParams = PatientParams & { sessionId: string };
 type ImageParams = PatientParams & { imageId: string };
+type ImageScopeParams = { sessionId?: string; cycleId?: string };
 
 export type TabParamList = {
   Patients: undefined;
@@ -39,10 +40,10 @@ export type StackParamList = {
   Rebalancing: SessionParams & { initialTab?: "pre" | "post" | "compare" };
   SessionNotes: SessionParams;
 
-  PatientImages: PatientParams;
-  ImageViewer: ImageParams & { sessionId?: string; cycleId?: string };
+  PatientImages: PatientParams & ImageScopeParams;
+  ImageViewer: ImageParams & ImageScopeParams;
   ImageMeasurement: ImageParams;
-  BeforeAfter: PatientParams;
+  BeforeAfter: PatientParams & { imageId?: string };
   CustomiseReport: PatientParams;
 
   Lists: { kind?: ListItem["kind"] };
