@@ -12,19 +12,29 @@ export interface EditOracle {
   createEditNumber(): number;
   /** Requires `marker` to survive once the app has reported it as saved. */
   expectMarker(marker: string, save: SaveResult | Promise<SaveResult>): void;
+  /** Requires the record to end deleted, unless the user is asked again about it or an ancestor. */
+  expectDeletion(
+    recordId: string,
+    ancestorIds: readonly string[],
+    save: Promise<SaveResult>,
+  ): void;
   /** Permits the loss of markers that a user saw and then replaced or deleted. */
   releaseMarkers(markers: readonly string[]): void;
   /** An image's annotations end with the image, whoever made them. */
   linkAnnotation(marker: string, storageKey: string): void;
   getSavedCount(): number;
   findLostMarkers(survivingMarkers: ReadonlySet<string>): string[];
+  findLostDeletions(
+    storedRowIds: readonly string[],
+    survivingMarkers: ReadonlySet<string>,
+  ): string[];
 }
 
 export function formatMarker(editNumber: number): string {
   return `edit-${editNumber}`;
 }
 
-export function formatDeletionMarker(recordId: string): string {
+function formatDeletionMarker(recordId: string): string {
   return `deletion-${recordId}`;
 }
 
@@ -61,6 +71,7 @@ export function createEditOracle(): EditOracle {
   const savedMarkers = new Set<string>();
   const releasedMarkers = new Set<string>();
   const annotatedImages = new Map<string, string>();
+  const deletionAncestors = new Map<string, readonly string[]>();
   let editCount = 0;
 
   return {
@@ -70,13 +81,30 @@ export function createEditOracle(): EditOracle {
         if (result === "saved") savedMarkers.add(marker);
       });
     },
+    expectDeletion(recordId, ancestorIds, save) {
+      void save.then((result) => {
+        if (result === "saved") deletionAncestors.set(recordId, ancestorIds);
+      });
+    },
     releaseMarkers(markers) {
       for (const marker of markers) releasedMarkers.add(marker);
     },
     linkAnnotation(marker, storageKey) {
       annotatedImages.set(marker, storageKey);
     },
-    getSavedCount: () => savedMarkers.size,
+    getSavedCount: () => savedMarkers.size + deletionAncestors.size,
+    findLostDeletions: (storedRowIds, survivingMarkers) =>
+      [...deletionAncestors]
+        .filter(([recordId]) => storedRowIds.includes(recordId))
+        .filter(([recordId, ancestorIds]) =>
+          [recordId, ...ancestorIds]
+            .map(formatDeletionMarker)
+            .every(
+              (marker) =>
+                !survivingMarkers.has(marker) && !releasedMarkers.has(marker),
+            ),
+        )
+        .map(([recordId]) => formatDeletionMarker(recordId)),
     findLostMarkers: (survivingMarkers) =>
       [...savedMarkers].filter((marker) => {
         const storageKey = annotatedImages.get(marker) ?? "";

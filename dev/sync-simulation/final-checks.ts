@@ -7,11 +7,7 @@ import {
 } from "../../src/core/records/cached-rows";
 import { buildIndexEntry } from "../../src/core/records/patient-index";
 import { ACCOUNT_SCOPE } from "../../src/core/records/record-types";
-import {
-  findMarkers,
-  findReviewMarkers,
-  formatDeletionMarker,
-} from "./edit-oracle";
+import { findMarkers, findReviewMarkers } from "./edit-oracle";
 import { syncNow } from "./environment-actions";
 import { listRows } from "./record-targets";
 import { fetchServerRows, hasImageFile } from "./server-rows";
@@ -49,9 +45,8 @@ export async function checkNothingIsLost({
 }: Simulation): Promise<void> {
   const rows = await fetchServerRows(account);
   const { conflicts, images } = buildRecordSet(rows);
-  const markers = rows.flatMap(({ id, content }) =>
-    content ? findMarkers(content) : formatDeletionMarker(id),
-  );
+  const contents = rows.flatMap(({ content }) => content ?? []);
+  const markers = contents.flatMap(findMarkers);
   for (const device of devices) {
     const items = (await device.openApp()).records.reviewStore.getState();
     markers.push(...items.flatMap(findReviewMarkers));
@@ -64,7 +59,14 @@ export async function checkNothingIsLost({
       "a conflict is not shown for review",
     );
   }
-  const lostMarkers = oracle.findLostMarkers(new Set(markers));
+  const survivingMarkers = new Set(markers);
+  const lostMarkers = [
+    ...oracle.findLostMarkers(survivingMarkers),
+    ...oracle.findLostDeletions(
+      contents.map(({ id }) => id),
+      survivingMarkers,
+    ),
+  ];
   assert.ok(
     lostMarkers.length === 0,
     `edits were lost: ${lostMarkers.join(", ")}`,

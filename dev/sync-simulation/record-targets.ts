@@ -1,6 +1,7 @@
 import type { EditableCollection } from "../../src/core/records/empty-values";
 import {
   COLLECTIONS,
+  getParentId,
   getRows,
   type RecordSet,
 } from "../../src/core/records/record-set";
@@ -68,4 +69,10 @@ export function listEditableFields(
 
 export function listRows(view: RecordSet): Row[] {
   return COLLECTIONS.flatMap((collection) => getRows(view, collection));
+}
+
+export function listAncestorIds(view: RecordSet, recordId: string): string[] {
+  const row = listRows(view).find(({ id }) => id === recordId);
+  const parentId = row && getParentId(row);
+  return parentId ? [parentId, ...listAncestorIds(view, parentId)] : [];
 }

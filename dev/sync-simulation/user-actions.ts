@@ -8,11 +8,11 @@ import type { UserRuntime } from "../../src/core/user-runtime";
 import {
   findMarkers,
   findReviewMarkers,
-  formatDeletionMarker,
   formatMarker,
   type EditOracle,
 } from "./edit-oracle";
 import {
+  listAncestorIds,
   listDeletableTargets,
   listEditableFields,
   listRows,
@@ -176,8 +176,9 @@ export async function deleteRecord(context: StepContext): Promise<void> {
   const target = pickItem(listDeletableTargets(view), choice >> 4);
   const patientId = view.patients[0]?.id;
   if (target === undefined || patientId === undefined) return;
-  oracle.expectMarker(
-    formatDeletionMarker(target.id),
+  oracle.expectDeletion(
+    target.id,
+    listAncestorIds(view, target.id),
     observeDeletion(app, oracle, patientId, () =>
       app.recordActions.deleteRecord(target),
     ),

@@ -1,6 +1,7 @@
 import type { CachedRow } from "../records/cached-rows";
 import { requireSaved } from "../storage/persisted-store";
-import { addRestoreEntries, distrustBaseValues } from "./restore-entries";
+import { addRestoreEntries } from "./restore-entries";
+import { distrustBaseValues, reconfirmDeletions } from "./restore-safeguards";
 import type { SyncContext } from "./sync-context";
 import { findUnansweredEntries } from "./write-requests";
 
@@ -30,13 +31,11 @@ export async function recoverFromRestore(
   await records.loadScopes(scopes);
   records.updateQueue(scopes, (lists) => {
     const unanswered = findUnansweredEntries(lists.writes, lastSentEntryId);
-    return addRestoreEntries(
-      distrustBaseValues(lists, unanswered),
-      lostRows,
-      restorePointAt,
-      records,
-    );
+    return reconfirmDeletions(distrustBaseValues(lists, unanswered), lostRows);
   });
+  records.updateQueue(scopes, (lists) =>
+    addRestoreEntries(lists, lostRows, restorePointAt, records),
+  );
   await requireSaved(queue.saveState());
   await records.updateCache(scopes, (rows) =>
     rows.filter((row) => !isLost(row)),

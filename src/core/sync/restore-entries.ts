@@ -11,9 +11,6 @@ import type { Scope } from "../records/record-types";
 import type { RecordViews } from "../records/record-views";
 import { groupItems } from "../storage/grouping";
 
-/** Equals no stored value, so the server reports any difference as a conflict. */
-const UNKNOWN_BASE_VALUE = { isUnknown: true };
-
 /** A cached row or tombstone that is newer than the server's backup. */
 export interface LostRow extends CachedRow {
   readonly scope: Scope;
@@ -101,28 +98,4 @@ export function addRestoreEntries(
     uploads: sortBySequence(uploads.values()),
     refused: lists.refused,
   };
-}
-
-/**
- * The server may have applied `unanswered` before the restore, and another
- * device may have changed those fields back since. Later edits of a field keep
- * their base, which is this device's own value.
- */
-export function distrustBaseValues(
-  lists: QueueLists,
-  unanswered: readonly WriteEntry[],
-): QueueLists {
-  const distrustedFields = new Set<string>();
-  const writes = lists.writes.map((entry) => {
-    if (entry.method !== "put" || !unanswered.includes(entry)) return entry;
-    const baseValues = { ...entry.baseValues };
-    for (const field of Object.keys(baseValues)) {
-      const fieldKey = `${entry.recordId}/${field}`;
-      if (!distrustedFields.has(fieldKey))
-        baseValues[field] = UNKNOWN_BASE_VALUE;
-      distrustedFields.add(fieldKey);
-    }
-    return { ...entry, baseValues };
-  });
-  return { ...lists, writes };
 }

@@ -1,5 +1,5 @@
 import type { WriteRequest } from "../api/sync-api";
-import type { WriteEntry } from "../queue/queue-entry";
+import type { DeleteEntry, WriteEntry } from "../queue/queue-entry";
 import type { Collection } from "../records/record-types";
 
 const MAX_BATCH_WRITE_COUNT = 200;
@@ -13,6 +13,11 @@ const CONDITIONALLY_DELETED: readonly Collection[] = [
   "sessions",
 ];
 
+/** Whether the server refuses `entry` after another device's write under the same patient. */
+export function isConditionalDeletion(entry: DeleteEntry): boolean {
+  return CONDITIONALLY_DELETED.includes(entry.collection);
+}
+
 export function buildWriteRequest(entry: WriteEntry): WriteRequest {
   const target = {
     collection: entry.collection,
@@ -20,8 +25,9 @@ export function buildWriteRequest(entry: WriteEntry): WriteRequest {
     idempotencyKey: entry.id,
   };
   if (entry.method === "delete") {
-    const isConditional = CONDITIONALLY_DELETED.includes(entry.collection);
-    const since = isConditional ? (entry.cursor ?? EARLIEST_CURSOR) : null;
+    const since = isConditionalDeletion(entry)
+      ? (entry.cursor ?? EARLIEST_CURSOR)
+      : null;
     return { ...target, method: "delete", since };
   }
   const { row, updatedAt, baseValues, cachedServerUpdatedAt } = entry;

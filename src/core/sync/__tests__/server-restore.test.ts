@@ -1,5 +1,9 @@
 import { buildConflict, buildImage } from "../../../../dev/fakes/row-factories";
-import { setUpDevice, signInDevice } from "../../__tests__/test-practice";
+import {
+  advanceTime,
+  setUpDevice,
+  signInDevice,
+} from "../../__tests__/test-practice";
 import { createRecordId } from "../../records/record-ids";
 
 async function setUpBackup() {
@@ -177,4 +181,21 @@ test("distrusts the base value of an edit that had no response", async () => {
     patients: [{ notes: "Second" }],
     conflicts: [{ discardedValues: { notes: "First" } }],
   });
+});
+
+test("asks again for a deletion that was confirmed before a lost edit arrived", async () => {
+  const { device, server, account, session, patientTarget, restoreServer } =
+    await setUpBackup();
+  server.setFault({ type: "delay", delayMs: 100, method: "GET" });
+  account.seedRows({ sessions: [{ ...session, notes: "Unseen note" }] });
+  await advanceTime();
+  await device.actions.deleteRecord(patientTarget);
+  server.setFault({ type: "network-error", method: "DELETE" });
+  await advanceTime(100);
+  await restoreServer();
+
+  await device.goOnline();
+
+  expect(account.getRows().sessions).toMatchObject([{ notes: "Unseen note" }]);
+  expect(device.getReviewItems()).toMatchObject([{ type: "refused-deletion" }]);
 });
