@@ -1,13 +1,11 @@
 import type { Cycle, ListItem } from "../../../core/records/record-types";
 import { MISSING_VALUE } from "../../../i18n/formatter";
+import { getItemNames } from "../../lists/domain/list-items";
 
-/** Names the cycle's body areas in the order in which they were chosen: "Lumbar, Pelvis". */
+/** Names the cycle's body areas, such as "Lumbar, Pelvis". */
 export function formatCycleTitle(
   { bodyAreaIds }: Pick<Cycle, "bodyAreaIds">,
   listItems: readonly ListItem[],
 ): string {
-  const names = bodyAreaIds.flatMap(
-    (id) => listItems.find((item) => item.id === id)?.name ?? [],
-  );
-  return names.join(", ") || MISSING_VALUE;
+  return getItemNames(listItems, bodyAreaIds).join(", ") || MISSING_VALUE;
 }

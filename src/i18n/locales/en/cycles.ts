@@ -1,1 +1,51 @@
-export const cycles = {} as const;
+export const cycles = {
+  status: { open: "Open", closed: "Closed" },
+  start: { open: "Since {{date}}", closed: "From {{date}}" },
+  sessionCount_one: "{{count, number}} session",
+  sessionCount_other: "{{count, number}} sessions",
+  section: {
+    title: "Cycles",
+    add: "Cycle",
+    addLabel: "Add cycle",
+    emptyTitle: "No cycles yet",
+    emptyMessage: "A cycle holds the sessions of one course of treatment.",
+  },
+  detail: {
+    title: "Cycle",
+    sessions: "Sessions",
+    goToImages: "Go to images",
+    addSession: "Session",
+    addSessionLabel: "Add session",
+    emptyTitle: "No sessions yet",
+    emptyMessage: "Add the first session to start the assessment.",
+  },
+  sessionRow: {
+    painChange: "Pain {{pre, number}} to {{post, number}}",
+    painPre: "Pain {{value, number}} before",
+    painPost: "Pain {{value, number}} after",
+    noPain: "Pain not recorded",
+    imageCount_one: "{{count, number}} image",
+    imageCount_other: "{{count, number}} images",
+  },
+  form: {
+    createTitle: "New cycle",
+    editTitle: "Edit cycle",
+    startsSession: "There’s no open cycle. Open one to start today’s session.",
+    saveAndStart: "Save and start session",
+    startDate: "Start date",
+    bodyAreas: "Body areas",
+    history: "Cycle medical history",
+    historyPlaceholder: "The complaint, its onset and what makes it worse",
+    status: "Status",
+  },
+  deletion: {
+    action: "Delete cycle",
+    title: "Delete the cycle “{{title}}”?",
+    emptyMessage: "It has no sessions. This can’t be undone.",
+    message_one:
+      "Its {{count, number}} session and that session’s images will be deleted too. This can’t be undone.",
+    message_other:
+      "Its {{count, number}} sessions and their images will be deleted too. This can’t be undone.",
+    done: "Cycle deleted.",
+  },
+} as const;
