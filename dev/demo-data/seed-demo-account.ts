@@ -40,7 +40,7 @@ async function registerOrLogIn(
   return login.status === 200 ? login.data : null;
 }
 
-async function putRows(
+export async function putRows(
   client: AxiosInstance,
   rows: readonly DemoRow[],
 ): Promise<void> {
