@@ -11,6 +11,7 @@ import { useContentPadding } from "../../../components/use-content-padding";
 import type { Cycle, PatientRecords } from "../../../core/records/record-types";
 import { useToday } from "../../../i18n/use-today";
 import { spacing } from "../../../theme/tokens";
+import { ImageSection } from "../../images/components/image-section";
 import { ProgressCard } from "../../progress/components/progress-card";
 import { buildSessionRows, type SessionRowData } from "../domain/session-rows";
 import { CycleSummary } from "./cycle-summary";
@@ -74,6 +75,11 @@ export function CycleContent({ records, cycle }: CycleContentProps): ReactNode {
             subtitle={t("detail.emptyMessage")}
           />
         </ListCard>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <ImageSection records={records} cycleId={cycle.id} />
+        </View>
       }
     />
   );

@@ -11,6 +11,7 @@ import { Text } from "../../../components/text";
 import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { spacing } from "../../../theme/tokens";
+import { PatientAvatar } from "../../images/components/patient-avatar";
 import { describeBirthDate } from "../domain/patient-details";
 import { formatFullName } from "../domain/patient-name";
 
@@ -35,6 +36,7 @@ export function DuplicateSheet({
         {duplicates.map((patient) => (
           <ListRow
             key={patient.id}
+            leading={<PatientAvatar patient={patient} size="row" />}
             title={formatFullName(patient)}
             subtitle={describeBirthDate(patient.birthDate, t, formatter)}
             trailing={patient.archived && <Badge label={t("archive.status")} />}

@@ -14,6 +14,7 @@ import {
 import type { Patient } from "../../../core/records/record-types";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { useToday } from "../../../i18n/use-today";
+import { usePhotoDraft } from "../../images/hooks/use-photo-draft";
 import { findDuplicates } from "../domain/duplicates";
 import {
   buildPatientCardInput,
@@ -23,6 +24,7 @@ import {
 import { usePatientCardForm } from "../hooks/use-patient-card-form";
 import { DuplicateSheet } from "./duplicate-sheet";
 import { PatientCardFields } from "./patient-card-fields";
+import { PatientCardPhoto } from "./patient-card-photo";
 import { PatientRemoval } from "./patient-removal";
 
 interface PatientCardProps {
@@ -53,7 +55,11 @@ export function PatientCard({
       ),
     today,
   );
-  const hasChanges = form.formState.isDirty || draftInput !== undefined;
+  const photoDraft = usePhotoDraft();
+  const hasChanges =
+    form.formState.isDirty ||
+    photoDraft.change !== null ||
+    draftInput !== undefined;
   const { discardSheet, allowExit } = useDiscardGuard(hasChanges);
 
   async function savePatient(values: PatientCardValues): Promise<void> {
@@ -68,6 +74,7 @@ export function PatientCard({
       setDuplicates([]);
       return;
     }
+    await photoDraft.saveChange(patientId);
     allowExit();
     // For a new patient the detail is not in the stack, so it replaces the card.
     navigation.dispatch(StackActions.popTo("PatientDetail", { patientId }));
@@ -94,6 +101,12 @@ export function PatientCard({
         />
       }
     >
+      <PatientCardPhoto
+        form={form}
+        patientId={patientId}
+        loadedPatient={loadedPatient}
+        photoDraft={photoDraft}
+      />
       <PatientCardFields
         form={form}
         loadedPatient={loadedPatient}

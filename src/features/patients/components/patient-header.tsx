@@ -9,6 +9,7 @@ import { useFormatter } from "../../../i18n/use-formatter";
 import { useToday } from "../../../i18n/use-today";
 import { spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
+import { PatientAvatar } from "../../images/components/patient-avatar";
 import { NeedsReviewBadge } from "../../review/components/needs-review-badge";
 import { describePatient } from "../domain/patient-details";
 import { formatFullName } from "../domain/patient-name";
@@ -25,6 +26,7 @@ export function PatientHeader({ patient }: PatientHeaderProps): ReactNode {
 
   return (
     <View style={[styles.header, !isCompact && styles.row]}>
+      <PatientAvatar patient={patient} size="header" />
       <View style={styles.identity}>
         <Text role="heading" variant="heading" style={rowStyles.text}>
           {formatFullName(patient)}

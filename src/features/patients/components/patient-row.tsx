@@ -10,6 +10,7 @@ import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
+import { PatientAvatar } from "../../images/components/patient-avatar";
 import { NeedsReviewBadge } from "../../review/components/needs-review-badge";
 import { describeBirthDate } from "../domain/patient-details";
 import { formatFullName } from "../domain/patient-name";
@@ -56,6 +57,7 @@ export const PatientRow = memo(function PatientRow({
         navigation.navigate("PatientDetail", { patientId: patient.id })
       }
     >
+      <PatientAvatar patient={patient} size="row" />
       <RowText
         title={formatFullName(patient)}
         subtitle={describeBirthDate(patient.birthDate, t, formatter)}

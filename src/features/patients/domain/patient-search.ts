@@ -53,6 +53,10 @@ export function buildSearchIndex(
   return patients.map(getSearchEntry).sort(compareEntries);
 }
 
+export function isInTreatment(patient: PatientIndexEntry): boolean {
+  return !patient.archived && patient.openCycleStartDate !== null;
+}
+
 /** A patient matches when the name contains every term of `query`, in any order. */
 export function searchPatients(
   searchIndex: readonly SearchEntry[],
@@ -63,11 +67,10 @@ export function searchPatients(
     entries = entries.filter(({ nameKey }) => nameKey.includes(term));
   }
   const patients = entries.map(({ patient }) => patient);
-  const activePatients = patients.filter(({ archived }) => !archived);
 
   return {
-    all: activePatients,
-    inTreatment: activePatients.filter(({ hasOpenCycle }) => hasOpenCycle),
+    all: patients.filter(({ archived }) => !archived),
+    inTreatment: patients.filter(isInTreatment),
     archived: patients.filter(({ archived }) => archived),
   };
 }

@@ -18,6 +18,7 @@ import { usePatientRecords } from "../../../core/records/record-hooks";
 import type { PatientRecords } from "../../../core/records/record-types";
 import type { StackScreenProps } from "../../../navigation/route-params";
 import { CyclesSection } from "../../cycles/components/cycles-section";
+import { ImageSection } from "../../images/components/image-section";
 import { useStartSession } from "../../sessions/hooks/use-start-session";
 import { ConsentCard } from "../components/consent-card";
 import { ContactLinks } from "../components/contact-links";
@@ -81,6 +82,7 @@ const PatientDetail = memo(function PatientDetail({
         onPress={() => navigate("MedicalHistory", { patientId })}
       />
       <CyclesSection records={records} />
+      <ImageSection records={records} />
       {patient.notes !== "" && (
         <Card>
           <Text role="heading" variant="section">

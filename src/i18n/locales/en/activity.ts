@@ -10,28 +10,29 @@ export const activity = {
   sections: {
     today: {
       title: "Today’s sessions",
-      description: "The most recent comes first.",
       empty: "No sessions yet today. Open a patient to start one.",
     },
     missingPost: {
       title: "Pre without Post",
-      description: "Sessions of the past week that can’t be compared yet.",
+      detail: "Past week",
       empty: "No recent session is missing its Post.",
     },
     notSeen: {
       title: "Not seen for over 3 weeks",
-      description: "Patients whose cycle is still open.",
+      detail: "Open cycles",
       empty: "Nobody in treatment has been away that long.",
     },
   },
   phases: {
-    both: "Pre and Post",
+    both: "Pre + Post",
     preOnly: "Pre only",
     postOnly: "Post only",
-    none: "No tests yet",
+    none: "No tests",
   },
-  lastSession: "Last session {{date}}",
-  cycleOpened: "No session since the cycle opened on {{date}}",
+  lastEvent: {
+    session: "Last seen {{date}}",
+    cycleStart: "No session since the cycle began on {{date}}",
+  },
   dayCount_one: "{{count, number}} day",
   dayCount_other: "{{count, number}} days",
   emptyTitle: "No activity yet",
