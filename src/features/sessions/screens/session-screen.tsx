@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components/icon-button";
 import type { StackScreenProps } from "../../../navigation/route-params";
+import { ImageSection } from "../../images/components/image-section";
 import { PrecautionsBanner } from "../../patients/components/precautions-banner";
 import { AssessmentScreen } from "../components/assessment-screen";
 import { SessionColumns } from "../components/session-columns";
@@ -40,6 +41,7 @@ function SessionOverview({ records }: SessionOverviewProps): ReactNode {
       >
         <PrecautionsBanner precautions={patient.precautions} />
         <SessionColumns records={records} />
+        <ImageSection records={records} sessionId={session.id} />
       </AssessmentScreen>
       <SessionMenu
         session={session}
