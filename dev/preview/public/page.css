@@ -1,21 +1,21 @@
 @font-face {
   font-family: "Lexend-Medium";
-  src: url("/Lexend-Medium.ttf");
+  src: url("/fonts/Lexend-Medium.ttf");
 }
 
 @font-face {
   font-family: "Lexend-SemiBold";
-  src: url("/Lexend-SemiBold.ttf");
+  src: url("/fonts/Lexend-SemiBold.ttf");
 }
 
 @font-face {
   font-family: "SourceSans3-Regular";
-  src: url("/SourceSans3-Regular.ttf");
+  src: url("/fonts/SourceSans3-Regular.ttf");
 }
 
 @font-face {
   font-family: "SourceSans3-SemiBold";
-  src: url("/SourceSans3-SemiBold.ttf");
+  src: url("/fonts/SourceSans3-SemiBold.ttf");
 }
 
 html,

@@ -70,7 +70,7 @@ export async function startPreviewServer({
       setupExitSignals: false,
       // An overlay would cover the pages of running tests. The terminal shows compile errors.
       client: { logging: "none", overlay: false },
-      static: ["dev/preview/public", "assets/fonts"].map((directory) => ({
+      static: ["dev/preview/public", "assets"].map((directory) => ({
         directory: `${ROOT_DIRECTORY}/${directory}`,
         watch: false,
       })),

@@ -1,6 +1,5 @@
 import path from "node:path";
 
-import HtmlWebpackPlugin from "html-webpack-plugin";
 import type { Configuration } from "webpack";
 import webpack from "webpack";
 
@@ -51,10 +50,6 @@ export function createWebpackConfig(): Configuration {
       ],
     },
     plugins: [
-      new HtmlWebpackPlugin({
-        template: "dev/preview/index.html",
-        favicon: "assets/logo.svg",
-      }),
       // React Native defines these globals, and its libraries read them.
       new webpack.DefinePlugin({ __DEV__: true, process: { env: {} } }),
       new webpack.SourceMapDevToolPlugin({

@@ -10,6 +10,9 @@
     <title>Aplomb</title>
     <link rel="stylesheet" href="/page.css" />
     <link rel="stylesheet" href="/system-dialog.css" />
+    <link rel="icon" href="/logo.svg" />
+    <script defer src="/vendor.js"></script>
+    <script defer src="/main.js"></script>
   </head>
   <body>
     <div id="root"></div>
