@@ -46,6 +46,8 @@ interface NumberFormatter {
   formatPercent(percent: number | null): string;
   /** "62.5°" */
   formatDegrees(degrees: number | null): string;
+  /** "60.0°", for a live reading whose length should not vary */
+  formatFixedDegrees(degrees: number | null): string;
   /** "12 mm" */
   formatMillimetres(millimetres: number | null): string;
 }
@@ -93,6 +95,9 @@ function createValueFormatter(
 
 function createNumberFormatter(localeTag: string): NumberFormatter {
   const decimalFormat = new Intl.NumberFormat(localeTag);
+  const fixedFormat = new Intl.NumberFormat(localeTag, {
+    minimumFractionDigits: 1,
+  });
   const percentFormat = new Intl.NumberFormat(localeTag, {
     style: "percent",
     minimumFractionDigits: 1,
@@ -106,6 +111,9 @@ function createNumberFormatter(localeTag: string): NumberFormatter {
     ),
     formatDegrees: createValueFormatter(
       (value) => `${decimalFormat.format(value)}${UNIT_SYMBOLS.degrees}`,
+    ),
+    formatFixedDegrees: createValueFormatter(
+      (value) => `${fixedFormat.format(value)}${UNIT_SYMBOLS.degrees}`,
     ),
     formatMillimetres: createValueFormatter(
       (value) => `${decimalFormat.format(value)} ${UNIT_SYMBOLS.millimetres}`,

@@ -42,7 +42,7 @@ export type StackParamList = {
 
   PatientImages: PatientParams & ImageScopeParams;
   ImageViewer: ImageParams & ImageScopeParams;
-  ImageMeasurement: ImageParams;
+  ImageMeasurement: ImageParams & { initialTool?: "plumbLine" };
   BeforeAfter: PatientParams & { imageId?: string };
   CustomiseReport: PatientParams;
 

@@ -39,10 +39,7 @@ export function ImageSection({
   const navigation = useNavigation();
   const columnCount = useColumnCount(MIN_TILE_WIDTH);
   const { id: patientId, photoConsent } = records.patient;
-  const { openPicker, progress, sheets } = useAddImages(
-    patientId,
-    scope.sessionId ?? null,
-  );
+  const { openPicker, progress, sheets } = useAddImages(patientId, scope);
   const images = selectDisplayedImages(records, scope);
   const scopeType = getScopeType(scope);
   const params = { patientId, ...scope };

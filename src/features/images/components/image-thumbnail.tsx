@@ -1,3 +1,4 @@
+import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -19,18 +20,21 @@ import type { DatedImage } from "../domain/image-selection";
 import { describeImage } from "../domain/image-tags";
 import { tileStyles } from "./tile-row";
 
-export const UPLOAD_ICONS = { pending: CloudUpload, failed: TriangleAlert };
+const UPLOAD_ICONS = { pending: CloudUpload, failed: TriangleAlert };
 
 interface ImageThumbnailProps {
   readonly image: DatedImage;
   /** A small tile has room for the phase alone. */
   readonly size: "small" | "large";
+  /** Makes the thumbnail a radio button. */
+  readonly isSelected?: boolean;
   readonly onPress: () => void;
 }
 
 export function ImageThumbnail({
   image,
   size,
+  isSelected,
   onPress,
 }: ImageThumbnailProps): ReactNode {
   const { t } = useTranslation("images");
@@ -47,6 +51,8 @@ export function ImageThumbnail({
 
   return (
     <Touchable
+      role={isSelected === undefined ? "button" : "radio"}
+      aria-checked={isSelected}
       aria-label={joinDetails([
         t("datedImage", { date: formatter.formatDate(image.date) }),
         describeImage(image, t, formatter),
@@ -79,6 +85,13 @@ export function ImageThumbnail({
           </Text>
         </View>
       )}
+      {isSelected && (
+        <View style={[StyleSheet.absoluteFill, styles.selection]}>
+          <View style={styles.checkMark}>
+            <Icon icon={Check} color="onPrimary" size={sizes.iconSmall} />
+          </View>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -94,6 +107,17 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.photoScrim,
   },
   failed: { backgroundColor: colors.danger },
+  selection: {
+    alignItems: "flex-start",
+    borderRadius: radii.field,
+    borderWidth: 3 * sizes.border,
+    borderColor: colors.primary,
+  },
+  checkMark: {
+    padding: sizes.border,
+    borderBottomRightRadius: radii.mark,
+    backgroundColor: colors.primary,
+  },
   tags: {
     position: "absolute",
     left: spacing.xs,

@@ -73,3 +73,18 @@ export function selectDisplayedImages(
     (group) => group.images,
   );
 }
+
+export interface ViewerPosition {
+  readonly imageId: string | undefined;
+  readonly index: number;
+}
+
+/** Follows the image when others are added or removed. Once it is deleted, its successor takes over. */
+export function findViewedImage(
+  images: readonly DatedImage[],
+  { imageId, index }: ViewerPosition,
+): DatedImage | undefined {
+  return (
+    images.find(({ id }) => id === imageId) ?? images[index] ?? images.at(-1)
+  );
+}

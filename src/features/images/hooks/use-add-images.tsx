@@ -13,6 +13,7 @@ import {
   describeImport,
   type ImportCounts,
 } from "../domain/import-counts";
+import type { ImageScope } from "../domain/image-selection";
 import { type PickedImages, useImagePicker } from "./use-image-picker";
 
 interface AddImagesFlow {
@@ -22,10 +23,10 @@ interface AddImagesFlow {
   readonly sheets: ReactNode;
 }
 
-/** The import goes on when the user leaves the screen. A null `sessionId` adds to the patient as a whole. */
+/** The import goes on when the user leaves the screen. Without a session in `scope`, it adds to the patient as a whole. */
 export function useAddImages(
   patientId: string,
-  sessionId: string | null,
+  scope: ImageScope,
 ): AddImagesFlow {
   const { t } = useTranslation("images");
   const navigation = useNavigation();
@@ -48,6 +49,7 @@ export function useAddImages(
     uris,
     unavailableCount,
   }: PickedImages): Promise<void> {
+    const sessionId = scope.sessionId ?? null;
     let failedCount = 0;
     for (const [index, sourceUri] of uris.entries()) {
       setProgress({ position: index + 1, total: uris.length });

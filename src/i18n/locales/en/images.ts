@@ -1,5 +1,10 @@
 export const images = {
   title: "Images",
+  galleryTitles: {
+    patient: "Images",
+    cycle: "Cycle images",
+    session: "Session images",
+  },
   add: "Add image",
   seeAll: "See all {{total, number}}",
   imageCount_one: "{{count, number}} image",
@@ -24,7 +29,6 @@ export const images = {
   file: {
     loading: "Downloading",
     unavailable: "Not on this device yet",
-    unavailableHint: "It downloads as soon as you’re connected.",
   },
   upload: {
     pending: "Waiting to upload",

@@ -1,0 +1,91 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import type { PatientImage } from "../../../core/records/record-types";
+import { useTheme } from "../../../theme/use-theme";
+import type { AnglePoints } from "../domain/angle";
+import { buildAngleShape } from "../domain/angle-shape";
+import { buildGridPath, buildPlumbLinePath } from "../domain/guide-paths";
+import { type ImageFrame, projectPoint } from "../domain/image-frame";
+import { getPlumbLineX } from "../domain/markers";
+import { OutlinedPath } from "./outlined-path";
+
+const SECTOR_RADIUS_RATIO = 0.08;
+const SECTOR_OPACITY = 0.45;
+
+interface AngleDrawingProps {
+  readonly points: AnglePoints;
+  readonly frame: ImageFrame;
+}
+
+function AngleDrawing({
+  points: [start, vertex, end],
+  frame,
+}: AngleDrawingProps): ReactNode {
+  const { colors } = useTheme();
+  const { armsPath, sectorPath } = buildAngleShape(
+    [
+      projectPoint(start, frame),
+      projectPoint(vertex, frame),
+      projectPoint(end, frame),
+    ],
+    frame.width * SECTOR_RADIUS_RATIO,
+  );
+
+  return (
+    <>
+      <Path
+        d={sectorPath}
+        fill={colors.photoAccent}
+        fillOpacity={SECTOR_OPACITY}
+        stroke={colors.photoAccent}
+      />
+      <OutlinedPath path={armsPath} variant="angle" />
+    </>
+  );
+}
+
+interface AnnotationOverlayProps extends PropsWithChildren {
+  readonly image: PatientImage;
+  readonly frame: ImageFrame;
+  readonly hasGrid: boolean;
+}
+
+/** Draws the grid, the plumb line, the angle and SVG `children` over the parent view. */
+export function AnnotationOverlay({
+  image,
+  frame,
+  hasGrid,
+  children,
+}: AnnotationOverlayProps): ReactNode {
+  const { anglePoints, plumbLineX } = image;
+
+  // On Android even an empty Svg allocates a bitmap of its size.
+  if (!hasGrid && anglePoints === null && plumbLineX === null) return null;
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Svg width="100%" height="100%">
+        {hasGrid && (
+          <OutlinedPath
+            path={buildGridPath(frame, getPlumbLineX(image))}
+            variant="grid"
+          />
+        )}
+        {plumbLineX !== null && (
+          <OutlinedPath
+            path={buildPlumbLinePath(frame, plumbLineX)}
+            variant="guide"
+            isDashed
+          />
+        )}
+        {anglePoints && <AngleDrawing points={anglePoints} frame={frame} />}
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: "none" },
+});
