@@ -1,0 +1,55 @@
+import axios from "axios";
+
+import type { RebalancingRecord } from "../../src/core/api/generated";
+import { type DemoRow, formatPastDate } from "../demo-data/demo-rows";
+import { putRows } from "../demo-data/seed-demo-account";
+import {
+  buildCycle,
+  buildPatient,
+  buildRebalancingRecord,
+  buildSession,
+} from "../fakes/row-factories";
+import type { Account } from "../playwright/accounts";
+import { getApiBaseUrl } from "../playwright/preview-url";
+
+export type SessionMeasurements = readonly Partial<RebalancingRecord>[];
+
+/** Adds Giulia Marchetti with one cycle of weekly `sessions` that ends today. */
+export async function seedCycle(
+  { token }: Account,
+  sessions: readonly SessionMeasurements[],
+): Promise<void> {
+  function getDate(index: number): string {
+    return formatPastDate(7 * (sessions.length - 1 - index));
+  }
+  const patient = buildPatient();
+  const patientId = patient.id;
+  const cycle = buildCycle({ patientId, startDate: getDate(0) });
+  const sessionRows = sessions.flatMap((measurements, index): DemoRow[] => {
+    const session = buildSession({
+      patientId,
+      cycleId: cycle.id,
+      date: getDate(index),
+    });
+    return [
+      { collection: "sessions", row: session },
+      ...measurements.map((values): DemoRow => ({
+        collection: "rebalancing-records",
+        row: buildRebalancingRecord({
+          ...values,
+          patientId,
+          sessionId: session.id,
+        }),
+      })),
+    ];
+  });
+  const client = axios.create({
+    baseURL: getApiBaseUrl(),
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  await putRows(client, [
+    { collection: "patients", row: patient },
+    { collection: "cycles", row: cycle },
+    ...sessionRows,
+  ]);
+}
