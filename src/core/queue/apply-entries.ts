@@ -71,9 +71,14 @@ export function buildView(
     ...uploads,
     ...writes,
   ];
+  const deletedIds = new Set(
+    cachedRows.filter((row) => row.content === null).map((row) => row.id),
+  );
   return removeOrphans(
     entries
-      .filter((entry) => entry.scope === scope)
+      .filter(
+        (entry) => entry.scope === scope && !deletedIds.has(entry.recordId),
+      )
       .reduce(applyToRows, buildRecordSet(cachedRows)),
   );
 }

@@ -208,6 +208,20 @@ describe("another device's image", () => {
     expect(device.services.fileStorage.files.size).toBe(0);
   });
 
+  test("loses its files when it is edited while its deletion arrives", async () => {
+    const { device, server, account, image, loadUri } =
+      await setUpRemoteImage();
+    await loadUri("thumbnail");
+    server.setFault({ type: "delay", delayMs: 100, requestCount: 1 });
+    account.deleteRow("images", image.id);
+    await advanceTime();
+
+    await device.actions.updateRecord(getImageTarget(image), { view: "back" });
+    await advanceTime(100);
+
+    expect(device.services.fileStorage.files.size).toBe(0);
+  });
+
   test.each([
     ["images", "image"],
     ["sessions", "session"],
