@@ -5,6 +5,7 @@ import { type DemoRow, formatPastDate } from "../demo-data/demo-rows";
 import { putRows } from "../demo-data/seed-demo-account";
 import {
   buildCycle,
+  buildListItem,
   buildPatient,
   buildRebalancingRecord,
   buildSession,
@@ -24,7 +25,12 @@ export async function seedCycle(
   }
   const patient = buildPatient();
   const patientId = patient.id;
-  const cycle = buildCycle({ patientId, startDate: getDate(0) });
+  const bodyArea = buildListItem();
+  const cycle = buildCycle({
+    patientId,
+    bodyAreaIds: [bodyArea.id],
+    startDate: getDate(0),
+  });
   const sessionRows = sessions.flatMap((measurements, index): DemoRow[] => {
     const session = buildSession({
       patientId,
@@ -48,6 +54,7 @@ export async function seedCycle(
     headers: { Authorization: `Bearer ${token}` },
   });
   await putRows(client, [
+    { collection: "list-items", row: bodyArea },
     { collection: "patients", row: patient },
     { collection: "cycles", row: cycle },
     ...sessionRows,

@@ -26,6 +26,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   readonly trailing?: ReactNode;
   /** Stated near the limit, as `maxLength` is, but longer text is kept for validation to refuse. */
   readonly characterLimit?: number;
+  /** Marks the box when the error is shown outside this field. */
+  readonly isInvalid?: boolean;
   readonly boxStyle?: StyleProp<ViewStyle>;
   readonly ref?: Ref<TextInput>;
 }
@@ -38,6 +40,7 @@ export function TextField({
   icon,
   trailing,
   characterLimit,
+  isInvalid = Boolean(error),
   boxStyle,
   secureTextEntry = false,
   style,
@@ -70,7 +73,7 @@ export function TextField({
           styles.box,
           boxStyle,
           isFocused && styles.focusedBox,
-          Boolean(error) && styles.invalidBox,
+          isInvalid && styles.invalidBox,
         ]}
       >
         {icon && <Icon icon={icon} />}

@@ -123,7 +123,7 @@ describe("describeTrends", () => {
     ["9 to 0 in 1 session", [buildPainSession(9, 0)]],
     ["12 mm", [buildScoliosisSession({ gibbosityMm: 12 })]],
     [
-      "Cobb angle 24° to 21° in 2 sessions · Second curve 18°",
+      "Cobb 24° to 21° in 2 sessions · Second Cobb 18°",
       [
         buildScoliosisSession({
           curveType: "double",

@@ -7,6 +7,7 @@ import Svg from "react-native-svg";
 import { Icon } from "../../../components/icon";
 import { Text } from "../../../components/text";
 import { spacing } from "../../../theme/tokens";
+import { PHASES } from "../../rebalancing/domain/session-phases";
 import { buildLinePaths } from "../domain/chart-paths";
 import type { LineName, ProgressSeries } from "../domain/progress-series";
 import { buildTrends } from "../domain/progress-trends";
@@ -48,6 +49,9 @@ export function ChartHeadline({ series }: ChartHeadlineProps): ReactNode {
   const { t } = useTranslation("progress");
   const { formatValue } = useProgressFormatter();
   const trends = buildTrends(series);
+  const phaseNames = PHASES.filter((phase) =>
+    series.lines.some(({ name }) => name === phase),
+  );
   const variant = trends.length > 1 ? "heading" : "metric";
 
   return trends.map(({ lineName, firstValue, lastValue, sessionCount }) => (
@@ -68,9 +72,7 @@ export function ChartHeadline({ series }: ChartHeadlineProps): ReactNode {
           </Text>
         )}
       </View>
-      <Legend
-        lineNames={lineName ? [lineName] : series.lines.map(({ name }) => name)}
-      />
+      <Legend lineNames={lineName ? [lineName] : phaseNames} />
     </View>
   ));
 }

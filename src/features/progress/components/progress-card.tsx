@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "../../../components/card";
 import { ChoiceChips } from "../../../components/choice-chips";
+import { Field } from "../../../components/field";
 import { ListCard } from "../../../components/list-card";
 import { ListRow } from "../../../components/list-row";
 import { Text } from "../../../components/text";
@@ -55,6 +56,7 @@ export function ProgressCard({
   const jointOptions = allSeries
     .filter(({ metric }) => metric === series.metric)
     .map(({ joint }) => ({ value: joint, label: joint || t("unnamedJoint") }));
+  const subject = series.metric === "tests" ? t("titles.tests") : series.joint;
 
   return (
     <Card>
@@ -68,16 +70,18 @@ export function ProgressCard({
         onChange={setChosenMetric}
       />
       {jointOptions.length > 1 && (
-        <ChoiceChips
-          label={t("jointChoice")}
-          options={jointOptions}
-          value={series.joint}
-          onChange={setChosenJoint}
-        />
+        <Field label={t("jointChoice")}>
+          <ChoiceChips
+            label={t("jointChoice")}
+            options={jointOptions}
+            value={series.joint}
+            onChange={setChosenJoint}
+          />
+        </Field>
       )}
-      {jointOptions.length === 1 && series.joint !== "" && (
+      {jointOptions.length === 1 && subject !== "" && (
         <Text variant="label" color="textSecondary">
-          {series.joint}
+          {subject}
         </Text>
       )}
       <ProgressChart series={series} />

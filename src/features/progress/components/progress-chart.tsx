@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Separator } from "../../../components/separator";
 import { joinDetails } from "../../../i18n/text";
-import { typography } from "../../../theme/tokens";
+import { spacing, typography } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
 import {
   getRecordedIndexes,
@@ -42,7 +42,7 @@ export function ProgressChart({ series }: ProgressChartProps): ReactNode {
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <ChartHeadline series={series} />
-        <View style={{ height }}>
+        <View style={{ height, marginTop: spacing.xs }}>
           {width > 0 && (
             <ChartCanvas
               {...selection}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ListCard } from "../../../components/list-card";
@@ -18,11 +19,12 @@ interface ValuesSheetProps {
 
 /** The chart as text, newest session first. */
 export function ValuesSheet({ series, onClose }: ValuesSheetProps): ReactNode {
-  const { formatTitle, describeSession, describeValues } =
-    useProgressFormatter();
+  const { t } = useTranslation("progress");
+  const { describeSession, describeValues } = useProgressFormatter();
 
   return (
-    <Sheet title={formatTitle(series)} onClose={onClose}>
+    <Sheet title={t(`titles.${series.metric}`)} onClose={onClose}>
+      {series.joint !== "" && <Text color="textSecondary">{series.joint}</Text>}
       <ListCard>
         {getRecordedIndexes(series)
           .reverse()

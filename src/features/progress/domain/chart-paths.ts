@@ -3,9 +3,7 @@ import { buildCircleData, buildLineData, type LinePoints } from "./path-data";
 import type { LineName } from "./progress-series";
 
 const MAX_BAND_WIDTH = 8;
-const BAND_SHARE_OF_SPACING = 0.7;
-/** A point between two gaps has no line, so it keeps a marker at any density. */
-const ISOLATED_MARKER_RADIUS = 2;
+const MIN_MARKER_RADIUS = 2;
 
 /** One SVG `<path>`, to be drawn with round line joins. A null colour is `none`. */
 export interface ChartPath {
@@ -34,10 +32,18 @@ function getLineWeight(sessionSpacing: number): LineWeight {
   return { strokeWidth: 1, markerRadius: null };
 }
 
-function keepIsolatedPoints(points: LinePoints): LinePoints {
-  return points.filter(
-    (_point, index) => !points[index - 1] && !points[index + 1],
-  );
+/** A point between two gaps has no line and twice the room, so it gets a marker at any density. */
+function buildMarkerData(points: LinePoints, sessionSpacing: number): string {
+  const joinedRadius = getLineWeight(sessionSpacing).markerRadius;
+  const isolatedRadius =
+    getLineWeight(2 * sessionSpacing).markerRadius ?? MIN_MARKER_RADIUS;
+  return points
+    .map((point, index) => {
+      const isJoined = points[index - 1] ?? points[index + 1];
+      const radius = isJoined ? joinedRadius : isolatedRadius;
+      return point && radius ? buildCircleData(point, radius) : "";
+    })
+    .join("");
 }
 
 /** Returns a line and its markers. Pre and a second curve are dashed and hollow, so colour is not the only cue. */
@@ -46,14 +52,9 @@ export function buildLinePaths(
   points: LinePoints,
   sessionSpacing = Infinity,
 ): ChartPath[] {
-  const { strokeWidth, markerRadius, dashArray } =
-    getLineWeight(sessionSpacing);
+  const { strokeWidth, dashArray } = getLineWeight(sessionSpacing);
   const isSecondary = name === "pre" || name === "secondCobbDeg";
   const stroke = isSecondary ? "controlBorder" : "primary";
-  const markerData =
-    markerRadius === null
-      ? buildCircleData(keepIsolatedPoints(points), ISOLATED_MARKER_RADIUS)
-      : buildCircleData(points, markerRadius);
 
   const paths: ChartPath[] = [
     {
@@ -64,7 +65,7 @@ export function buildLinePaths(
       dashArray: isSecondary ? dashArray : undefined,
     },
     {
-      d: markerData,
+      d: buildMarkerData(points, sessionSpacing),
       stroke,
       strokeWidth,
       fill: isSecondary ? "surface" : stroke,
@@ -85,10 +86,8 @@ export function buildBandPaths(
       return prePoint && postPoint ? buildLineData([prePoint, postPoint]) : "";
     })
     .join("");
-  const strokeWidth = Math.min(
-    Math.ceil(sessionSpacing * BAND_SHARE_OF_SPACING),
-    MAX_BAND_WIDTH,
-  );
+  // Dense bands merge into one area.
+  const strokeWidth = Math.min(Math.ceil(sessionSpacing), MAX_BAND_WIDTH);
   return d === ""
     ? []
     : [{ d, stroke: "primaryTint", strokeWidth, fill: null }];

@@ -1,6 +1,6 @@
 import { roundToOneDecimal } from "../../../i18n/decimal";
 
-export interface Point {
+interface Point {
   readonly x: number;
   readonly y: number;
 }
@@ -22,14 +22,8 @@ export function buildLineData(points: LinePoints): string {
     .join("");
 }
 
-/** Returns SVG path data with a circle around each point. */
-export function buildCircleData(points: LinePoints, radius: number): string {
+export function buildCircleData({ x, y }: Point, radius: number): string {
+  const start = formatPoint({ x: x - radius, y });
   const halfCircle = `a${radius} ${radius} 0 1 0`;
-  return points
-    .map((point) => {
-      if (!point) return "";
-      const start = formatPoint({ x: point.x - radius, y: point.y });
-      return `M${start}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0Z`;
-    })
-    .join("");
+  return `M${start}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0Z`;
 }

@@ -7,7 +7,6 @@ import { DecimalField } from "../../../components/decimal-field";
 import { Field } from "../../../components/field";
 import { Text } from "../../../components/text";
 import { useAutosaveDecimal } from "../../../components/use-autosave-decimal";
-import { useInputStyles } from "../../../components/use-input-styles";
 import { spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
 import { buildAngleChanges, getJointLabel } from "../domain/angle-joint";
@@ -27,7 +26,6 @@ interface AngleCardProps {
 export function AngleCard({ target }: AngleCardProps): ReactNode {
   const { t } = useTranslation("rebalancing");
   const { isCompact, fontScale } = useLayout();
-  const inputStyles = useInputStyles();
   const { phase } = target;
   const joint = useSessionPhases(target, (phases) =>
     getJointLabel(phases, phase),
@@ -61,7 +59,7 @@ export function AngleCard({ target }: AngleCardProps): ReactNode {
               label={t("metrics.angle")}
               isLabelHidden
               accessibilityHint={error}
-              boxStyle={error !== undefined && inputStyles.invalidBox}
+              isInvalid={error !== undefined}
             />
           </View>
         </View>

@@ -14,7 +14,7 @@ import { MAX_NRS } from "../domain/compare-phases";
 import type { PhaseTarget } from "../domain/session-phases";
 import { useReferencePhases } from "../hooks/use-reference-phases";
 import { useSessionPhases } from "../hooks/use-session-phases";
-import { PainScores, SCORE_COUNT } from "./pain-scores";
+import { PainScores, SCORES } from "./pain-scores";
 import { ReferenceHint } from "./reference-hint";
 
 const THUMB_SIZE = 26;
@@ -55,7 +55,11 @@ export function PainCard({ target }: PainCardProps): ReactNode {
             onPress={() => saveScore(null)}
           />
         )}
-        <View accessible style={styles.score}>
+        <View
+          accessible
+          aria-label={score === null ? t("outcomes.notRecorded") : undefined}
+          style={styles.score}
+        >
           <Text
             variant="metric"
             color={score === null ? "textSecondary" : "text"}
@@ -71,6 +75,8 @@ export function PainCard({ target }: PainCardProps): ReactNode {
         <View style={styles.track}>
           <Slider
             accessibilityLabel={t("metrics.pain")}
+            accessibilityIncrements={SCORES.map(String)}
+            accessibilityUnits={t("pain.spokenUnit")}
             maximumValue={MAX_NRS}
             step={1}
             value={score ?? 0}
@@ -116,6 +122,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs - sizes.border,
   },
   // Together these margins centre the thumb over each number.
-  track: { marginHorizontal: `${100 / SCORE_COUNT / 2}%` },
+  track: { marginHorizontal: `${100 / SCORES.length / 2}%` },
   slider: { height: sizes.touchTarget, marginHorizontal: -THUMB_SIZE / 2 },
 });

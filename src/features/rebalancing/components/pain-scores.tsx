@@ -9,9 +9,11 @@ import { radii, spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
 import { MAX_NRS } from "../domain/compare-phases";
 
-export const SCORE_COUNT = MAX_NRS + 1;
+export const SCORES = Array.from(
+  { length: MAX_NRS + 1 },
+  (_score, index) => index,
+);
 
-const SCORES = Array.from({ length: SCORE_COUNT }, (_score, index) => index);
 const WRAPPED_COLUMN_COUNT = 6;
 
 interface PainScoresProps {

@@ -1,6 +1,6 @@
 export const progress = {
   metricChoice: "Measurement to chart",
-  jointChoice: "Joint to chart",
+  jointChoice: "Joint",
   unnamedJoint: "No joint named",
   metrics: {
     pain: "Pain",
@@ -19,8 +19,8 @@ export const progress = {
   lines: {
     pre: "Pre",
     post: "Post",
-    cobbDeg: "Cobb angle",
-    secondCobbDeg: "Second curve",
+    cobbDeg: "Cobb",
+    secondCobbDeg: "Second Cobb",
     gibbosityMm: "Gibbosity",
   },
   lineValue: "{{line}} {{value}}",

@@ -16,6 +16,7 @@ export const rebalancing = {
   pain: {
     maximum: "/ {{maximum, number}}",
     score: "Pain {{score, number}} of {{maximum, number}}",
+    spokenUnit: "points",
     clear: "Clear",
     clearLabel: "Clear pain",
   },
