@@ -21,8 +21,8 @@ export type TabParamList = {
 /** Parameters hold ids, never records, so a screen always shows the current row. */
 export type StackParamList = {
   SignIn: undefined;
-  Register: undefined;
-  ResetRequest: undefined;
+  Register: { email: string };
+  ResetRequest: { email: string };
   ResetConfirm: { email: string };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

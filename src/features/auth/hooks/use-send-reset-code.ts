@@ -1,0 +1,20 @@
+import { useAuthActions } from "../../../core/auth/auth-hooks";
+import type { AuthResult } from "../../../core/auth/auth-results";
+import { useLocale } from "../../../i18n/locale-provider";
+
+type SendResetCode = (
+  email: string,
+) => Promise<AuthResult<"reset-rate-limited">>;
+
+export function useSendResetCode(): SendResetCode {
+  const { requestPasswordReset } = useAuthActions();
+  const { language } = useLocale();
+
+  return async (email) => {
+    const result = await requestPasswordReset({ email, language });
+    // Reset emails have a longer rate-limit window than password attempts.
+    return result.status === "failed" && result.reason === "rate-limited"
+      ? { status: "failed", reason: "reset-rate-limited" }
+      : result;
+  };
+}
