@@ -11,6 +11,7 @@ import {
 import { ErrorBoundary } from "./components/error-boundary";
 import { RuntimeProvider } from "./core/runtime-provider";
 import type { Services } from "./core/services/services";
+import { VerificationProvider } from "./features/privacy/components/verification-provider";
 import { LocaleProvider } from "./i18n/locale-provider";
 import { StartupGate } from "./navigation/startup-gate";
 import { useNavigationTheme } from "./navigation/use-navigation-theme";
@@ -32,13 +33,15 @@ export function AppProviders({
           <StatusBar barStyle={theme.dark ? "light-content" : "dark-content"} />
           <RuntimeProvider services={services}>
             <LocaleProvider>
-              <ErrorBoundary>
-                <StartupGate>
-                  <NavigationContainer theme={theme}>
-                    {children}
-                  </NavigationContainer>
-                </StartupGate>
-              </ErrorBoundary>
+              <VerificationProvider>
+                <ErrorBoundary>
+                  <StartupGate>
+                    <NavigationContainer theme={theme}>
+                      {children}
+                    </NavigationContainer>
+                  </StartupGate>
+                </ErrorBoundary>
+              </VerificationProvider>
             </LocaleProvider>
           </RuntimeProvider>
         </KeyboardProvider>

@@ -4,6 +4,7 @@ import { AppProviders } from "./app-providers";
 import { OverlayHost } from "./components/overlay";
 import { ToastProvider } from "./components/toast-provider";
 import type { Services } from "./core/services/services";
+import { AppLockGate } from "./features/privacy/components/app-lock-gate";
 import { RootNavigator } from "./navigation/root-navigator";
 
 interface AppProps {
@@ -13,11 +14,13 @@ interface AppProps {
 export function App({ services }: AppProps): ReactNode {
   return (
     <AppProviders services={services}>
-      <ToastProvider>
-        <OverlayHost>
-          <RootNavigator />
-        </OverlayHost>
-      </ToastProvider>
+      <AppLockGate>
+        <ToastProvider>
+          <OverlayHost>
+            <RootNavigator />
+          </OverlayHost>
+        </ToastProvider>
+      </AppLockGate>
     </AppProviders>
   );
 }

@@ -1,0 +1,28 @@
+import type { QueueState } from "../../../core/queue/queue-storage";
+import type { ReviewItem } from "../../../core/review/review-items";
+
+const UNSENT_COUNT_KEYS = ["editCount", "imageCount", "refusalCount"] as const;
+
+type UnsentCountKey = (typeof UNSENT_COUNT_KEYS)[number];
+
+/** Counts what only this device holds. Conflicts are on the server, and do not count. */
+export type UnsentCounts = Readonly<Record<UnsentCountKey, number>>;
+
+export function countUnsentEntries(
+  queue: QueueState,
+  reviewItems: readonly ReviewItem[],
+): UnsentCounts {
+  return {
+    editCount: queue.writes.length,
+    imageCount: queue.uploads.length,
+    refusalCount: reviewItems.filter(({ type }) => type !== "conflict").length,
+  };
+}
+
+export function getNonZeroKeys(counts: UnsentCounts): UnsentCountKey[] {
+  return UNSENT_COUNT_KEYS.filter((key) => counts[key] > 0);
+}
+
+export function hasUnsentEntries(counts: UnsentCounts): boolean {
+  return getNonZeroKeys(counts).length > 0;
+}
