@@ -1,4 +1,5 @@
 import type { StackRoute, TabRoute } from "../../navigation/route-definitions";
+import { LanguageScreen } from "./screens/language-screen";
 import { SettingsScreen } from "./screens/settings-screen";
 
 export const settingsTab: TabRoute<"Settings"> = {
@@ -6,4 +7,6 @@ export const settingsTab: TabRoute<"Settings"> = {
   component: SettingsScreen,
 };
 
-export const settingsRoutes: readonly StackRoute[] = [];
+export const settingsRoutes: readonly StackRoute[] = [
+  { name: "Language", component: LanguageScreen },
+];
