@@ -4,9 +4,8 @@ import {
   usePreventRemove,
 } from "@react-navigation/native";
 import { type ReactNode, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ConfirmationSheet } from "./confirmation-sheet";
+import { DiscardSheet } from "./discard-sheet";
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
@@ -17,7 +16,6 @@ interface DiscardGuard {
 
 /** Asks before any kind of back navigation discards unsaved changes. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isExitAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -34,12 +32,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
       isExitAllowedRef.current = true;
     },
     discardSheet: blockedAction && (
-      <ConfirmationSheet
-        title={t("discard.title")}
-        message={t("discard.message")}
-        confirmLabel={t("discard.confirm")}
-        cancelLabel={t("discard.cancel")}
-        isDestructive
+      <DiscardSheet
         onConfirm={() => navigation.dispatch(blockedAction)}
         onCancel={() => setBlockedAction(null)}
       />

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/button";
-import { ConfirmationSheet } from "../../../components/confirmation-sheet";
+import { DiscardSheet } from "../../../components/discard-sheet";
 import { FormTextField } from "../../../components/form-text-field";
 import { Sheet } from "../../../components/sheet";
 import { useZodForm } from "../../../components/use-zod-form";
@@ -56,12 +56,7 @@ export function ItemSheet({ kind, item, onClose }: ItemSheetProps): ReactNode {
         {item && <ItemControls item={item} onDeleted={onClose} />}
       </Sheet>
       {isConfirmingDiscard && (
-        <ConfirmationSheet
-          title={t("common:discard.title")}
-          message={t("common:discard.message")}
-          confirmLabel={t("common:discard.confirm")}
-          cancelLabel={t("common:discard.cancel")}
-          isDestructive
+        <DiscardSheet
           onConfirm={onClose}
           onCancel={() => setIsConfirmingDiscard(false)}
         />
