@@ -8,6 +8,7 @@ import { Text } from "./text";
 
 interface RowTextProps extends PropsWithChildren {
   readonly title: string;
+  readonly maxTitleLineCount?: number;
   readonly subtitle?: string;
   readonly variant?: TextVariant;
   readonly color?: ColorName;
@@ -16,6 +17,7 @@ interface RowTextProps extends PropsWithChildren {
 /** The title and subtitle that fill the middle of a row. */
 export function RowText({
   title,
+  maxTitleLineCount,
   subtitle,
   variant = "bodyStrong",
   color,
@@ -23,7 +25,12 @@ export function RowText({
 }: RowTextProps): ReactNode {
   return (
     <View style={rowStyles.content}>
-      <Text variant={variant} color={color} style={rowStyles.text}>
+      <Text
+        variant={variant}
+        color={color}
+        numberOfLines={maxTitleLineCount}
+        style={rowStyles.text}
+      >
         {title}
       </Text>
       {subtitle ? (
