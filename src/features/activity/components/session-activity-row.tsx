@@ -4,12 +4,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "../../../components/badge";
-import { ListRow } from "../../../components/list-row";
 import type { SessionSummary } from "../../../core/records/patient-index";
 import { useFormatter } from "../../../i18n/use-formatter";
-import { PatientAvatar } from "../../images/components/patient-avatar";
-import { formatFullName } from "../../patients/domain/patient-name";
 import type { SessionActivity } from "../domain/activity";
+import { PatientActivityRow } from "./patient-activity-row";
 
 function PhasesBadge({
   hasPre,
@@ -37,13 +35,10 @@ export function SessionActivityRow({
   const navigation = useNavigation();
 
   return (
-    <ListRow
-      leading={<PatientAvatar patient={patient} size="row" />}
-      title={formatFullName(patient)}
+    <PatientActivityRow
+      patient={patient}
       subtitle={formatRelativeDate(session.date, today)}
-      trailing={
-        <PhasesBadge hasPre={session.hasPre} hasPost={session.hasPost} />
-      }
+      badge={<PhasesBadge hasPre={session.hasPre} hasPost={session.hasPost} />}
       onPress={() =>
         navigation.navigate("Session", {
           patientId: patient.id,

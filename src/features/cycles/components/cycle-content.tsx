@@ -35,9 +35,12 @@ export function CycleContent({ records, cycle }: CycleContentProps): ReactNode {
   );
   const listRef = useRef<FlashListRef<SessionRowData>>(null);
 
+  const hasDistantImages =
+    rows.length > SHORT_LIST_ROW_COUNT &&
+    rows.some(({ imageCount }) => imageCount > 0);
   const imagesShortcut = {
     label: t("detail.goToImages"),
-    onPress: () => listRef.current?.scrollToIndex({ index: rows.length - 1 }),
+    onPress: () => listRef.current?.scrollToEnd({ animated: false }),
   };
 
   return (
@@ -61,9 +64,7 @@ export function CycleContent({ records, cycle }: CycleContentProps): ReactNode {
           )}
           <SectionHeader
             title={t("detail.sessions")}
-            action={
-              rows.length > SHORT_LIST_ROW_COUNT ? imagesShortcut : undefined
-            }
+            action={hasDistantImages ? imagesShortcut : undefined}
           />
         </View>
       }

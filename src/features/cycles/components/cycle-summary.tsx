@@ -8,6 +8,7 @@ import type { Cycle } from "../../../core/records/record-types";
 import { joinDetails } from "../../../i18n/text";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { spacing } from "../../../theme/tokens";
+import { useLayout } from "../../../theme/use-layout";
 import { ExpandableText } from "../../patients/components/expandable-text";
 import { NeedsReviewBadge } from "../../review/components/needs-review-badge";
 import { formatCycleTitle } from "../domain/cycle-title";
@@ -20,11 +21,12 @@ interface CycleSummaryProps {
 export function CycleSummary({ cycle }: CycleSummaryProps): ReactNode {
   const { t } = useTranslation("cycles");
   const { formatDate } = useFormatter();
+  const { isCompact } = useLayout();
   const listItems = useListItems();
 
   return (
     <View style={styles.summary}>
-      <View style={styles.titleRow}>
+      <View style={isCompact ? styles.titleColumn : styles.titleRow}>
         <Text role="heading" variant="heading" style={styles.title}>
           {formatCycleTitle(cycle, listItems)}
         </Text>
@@ -45,12 +47,7 @@ export function CycleSummary({ cycle }: CycleSummaryProps): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
-  titleRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  titleColumn: { alignItems: "flex-start", gap: spacing.xs },
+  title: { maxWidth: "100%", flexGrow: 1, flexShrink: 1 },
 });

@@ -1,16 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Badge } from "../../../components/badge";
-import { Button } from "../../../components/button";
+import { ConfirmationSheet } from "../../../components/confirmation-sheet";
 import { ListCard } from "../../../components/list-card";
 import { ListRow } from "../../../components/list-row";
-import { Sheet } from "../../../components/sheet";
-import { Text } from "../../../components/text";
 import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { useFormatter } from "../../../i18n/use-formatter";
-import { spacing } from "../../../theme/tokens";
 import { PatientAvatar } from "../../images/components/patient-avatar";
 import { describeBirthDate } from "../domain/patient-details";
 import { formatFullName } from "../domain/patient-name";
@@ -30,8 +26,14 @@ export function DuplicateSheet({
   const formatter = useFormatter();
 
   return (
-    <Sheet title={t("duplicate.title")} onClose={onCancel}>
-      <Text color="textSecondary">{t("duplicate.message")}</Text>
+    <ConfirmationSheet
+      title={t("duplicate.title")}
+      message={t("duplicate.message")}
+      confirmLabel={t("duplicate.confirm")}
+      cancelLabel={t("common:discard.cancel")}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    >
       <ListCard>
         {duplicates.map((patient) => (
           <ListRow
@@ -43,18 +45,6 @@ export function DuplicateSheet({
           />
         ))}
       </ListCard>
-      <View style={styles.buttons}>
-        <Button label={t("duplicate.confirm")} onPress={onConfirm} />
-        <Button
-          label={t("common:discard.cancel")}
-          variant="secondary"
-          onPress={onCancel}
-        />
-      </View>
-    </Sheet>
+    </ConfirmationSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm, marginTop: spacing.sm },
-});

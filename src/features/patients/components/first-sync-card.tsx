@@ -1,19 +1,16 @@
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { Card } from "../../../components/card";
-import { IconTile } from "../../../components/icon-tile";
 import { LoadingState } from "../../../components/loading-state";
 import { ProgressBar } from "../../../components/progress-bar";
-import { RowText } from "../../../components/row-text";
 import { useContentPadding } from "../../../components/use-content-padding";
 import {
   useFirstSyncProgress,
   useIsOfflineBannerVisible,
 } from "../../../core/sync/sync-hooks";
-import { spacing } from "../../../theme/tokens";
+import { NoticeCard } from "./notice-card";
 
 /** Renders nothing once this device has received the whole account. */
 export function FirstSyncCard(): ReactNode {
@@ -28,19 +25,16 @@ export function FirstSyncCard(): ReactNode {
     : t("firstSync.starting");
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconTile icon={CloudDownload} />
-        <RowText
-          title={t("firstSync.title")}
-          subtitle={isOffline ? t("firstSync.paused") : progressText}
-        />
-      </View>
+    <NoticeCard
+      icon={CloudDownload}
+      title={t("firstSync.title")}
+      message={isOffline ? t("firstSync.paused") : progressText}
+    >
       <ProgressBar
         label={t("firstSync.title")}
         fraction={total ? received / total : 0}
       />
-    </Card>
+    </NoticeCard>
   );
 }
 
@@ -57,8 +51,3 @@ export function FirstSyncState(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-});

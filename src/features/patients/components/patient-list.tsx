@@ -6,6 +6,7 @@ import { useContentPadding } from "../../../components/use-content-padding";
 import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { useToday } from "../../../i18n/use-today";
 import { spacing } from "../../../theme/tokens";
+import { AppLockOffer } from "../../privacy/components/app-lock-offer";
 import { ReviewAnnouncement } from "../../review/components/review-announcement";
 import type { PatientFilter } from "../domain/patient-search";
 import { usePullToRefresh } from "../hooks/use-pull-to-refresh";
@@ -52,6 +53,7 @@ export const PatientList = memo(function PatientList({
             <>
               <DraftOffers />
               <ReviewAnnouncement />
+              <AppLockOffer />
             </>
           )}
           {/* Adds one more gap, but only when a notice is shown. */}

@@ -5,12 +5,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "../../../components/button";
+import { ConfirmationSheet } from "../../../components/confirmation-sheet";
 import { ListCard } from "../../../components/list-card";
 import { ListRow } from "../../../components/list-row";
-import { Sheet } from "../../../components/sheet";
-import { Text } from "../../../components/text";
-import { TextButton } from "../../../components/text-button";
 import { useShowToast } from "../../../components/toast-provider";
 import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { useRecordActions } from "../../../core/records/record-hooks";
@@ -31,7 +28,7 @@ export function PatientRemoval({
   onArchivedChange,
   onBeforeDelete,
 }: PatientRemovalProps): ReactNode {
-  const { t } = useTranslation(["patients", "common"]);
+  const { t } = useTranslation("patients");
   const { deleteRecord } = useRecordActions();
   const showToast = useShowToast();
   const setArchived = useSetArchived(patient);
@@ -56,6 +53,12 @@ export function PatientRemoval({
     }
   }
 
+  const archiveInstead = {
+    label: t("deletion.archiveInstead"),
+    icon: Archive,
+    onPress: toggleArchived,
+  };
+
   return (
     <View style={styles.section}>
       <ListCard>
@@ -75,31 +78,15 @@ export function PatientRemoval({
         />
       </ListCard>
       {isConfirming && (
-        <Sheet
+        <ConfirmationSheet
           title={t("deletion.title", { name })}
-          onClose={() => setIsConfirming(false)}
-        >
-          <Text color="textSecondary">{t("deletion.message")}</Text>
-          <View style={styles.buttons}>
-            <Button
-              label={t("deletion.action")}
-              variant="danger"
-              onPress={deletePatient}
-            />
-            {!patient.archived && (
-              <Button
-                label={t("deletion.archiveInstead")}
-                variant="secondary"
-                icon={Archive}
-                onPress={toggleArchived}
-              />
-            )}
-            <TextButton
-              label={t("common:actions.cancel")}
-              onPress={() => setIsConfirming(false)}
-            />
-          </View>
-        </Sheet>
+          message={t("deletion.message")}
+          confirmLabel={t("deletion.action")}
+          isDestructive
+          alternative={patient.archived ? undefined : archiveInstead}
+          onConfirm={deletePatient}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </View>
   );
@@ -107,5 +94,4 @@ export function PatientRemoval({
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.md },
-  buttons: { gap: spacing.sm, marginTop: spacing.sm },
 });

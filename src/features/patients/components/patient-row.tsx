@@ -4,16 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "../../../components/card";
-import { RowText } from "../../../components/row-text";
 import { Text } from "../../../components/text";
 import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
-import { PatientAvatar } from "../../images/components/patient-avatar";
 import { NeedsReviewBadge } from "../../review/components/needs-review-badge";
 import { describeBirthDate } from "../domain/patient-details";
-import { formatFullName } from "../domain/patient-name";
+import { PatientIdentity } from "./patient-identity";
 
 interface PatientRowProps {
   readonly patient: PatientIndexEntry;
@@ -57,14 +55,13 @@ export const PatientRow = memo(function PatientRow({
         navigation.navigate("PatientDetail", { patientId: patient.id })
       }
     >
-      <PatientAvatar patient={patient} size="row" />
-      <RowText
-        title={formatFullName(patient)}
+      <PatientIdentity
+        patient={patient}
         subtitle={describeBirthDate(patient.birthDate, t, formatter)}
       >
         {isNarrow && lastSession}
         <NeedsReviewBadge recordId={patient.id} />
-      </RowText>
+      </PatientIdentity>
       {!isNarrow && lastSession}
     </Card>
   );

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { zPatient } from "../../../core/api/generated/zod.gen";
 import type { EditableValues } from "../../../core/records/empty-values";
 import type { DatePart } from "../../../i18n/formatter";
+import { contactEmailSchema } from "../../account/domain/contact-email";
 import {
   formatBirthDateInput,
   MINIMUM_BIRTH_YEAR,
@@ -70,10 +71,7 @@ export function buildPatientCardSchema(
     sex,
     occupation: buildTextSchema("occupation"),
     phone: buildTextSchema("phone"),
-    // The pattern also accepts an empty field and accented addresses.
-    email: buildTextSchema("email").pipe(
-      z.email({ pattern: /^$|^[^\s@,;]+@[^\s@,;]+\.[^\s@,;.]+$/ }),
-    ),
+    email: buildTextSchema("email").pipe(contactEmailSchema),
     precautions: buildTextSchema("precautions"),
     notes: buildTextSchema("notes"),
     recordsConsent,

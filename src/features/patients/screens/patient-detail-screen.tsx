@@ -19,6 +19,7 @@ import type { PatientRecords } from "../../../core/records/record-types";
 import type { StackScreenProps } from "../../../navigation/route-params";
 import { CyclesSection } from "../../cycles/components/cycles-section";
 import { ImageSection } from "../../images/components/image-section";
+import { EmailReportButton } from "../../report/components/email-report-button";
 import { useStartSession } from "../../sessions/hooks/use-start-session";
 import { ConsentCard } from "../components/consent-card";
 import { ContactLinks } from "../components/contact-links";
@@ -55,6 +56,7 @@ const PatientDetail = memo(function PatientDetail({
       }
       footer={
         <ButtonRow>
+          <EmailReportButton patientId={patientId} />
           <Button
             label={t("detail.startSession")}
             icon={Play}

@@ -109,8 +109,6 @@ export const patients = {
     contact: "Contact",
     clinicalNotes: "Precautions and notes",
     precautionsHint: "Shown as a banner on the patient and on every session.",
-    photoFailed:
-      "The patient is saved, but not the photo. Check the device’s free space, or choose another.",
   },
   birthDate: {
     placeholders: { day: "DD", month: "MM", year: "YYYY" },
@@ -139,11 +137,11 @@ export const patients = {
     bannerAction: "Unarchive",
     archive: {
       title: "Archive patient",
-      hint: "Leaves your list, and keeps every record",
+      hint: "Moves them to Archived and keeps every record",
     },
     unarchive: {
       title: "Unarchive patient",
-      hint: "Returns to your patient list",
+      hint: "Returns them to your patient list",
     },
     archived: "{{name}} moved to Archived.",
     unarchived: "{{name}} is back in your patient list.",
