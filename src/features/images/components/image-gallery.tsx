@@ -19,6 +19,8 @@ interface ImageGalleryProps {
   /** Oldest first. */
   readonly images: readonly DatedImage[];
   readonly header: ReactElement | null;
+  /** Makes each thumbnail a checkbox. */
+  readonly isImageChecked?: (imageId: string) => boolean;
   readonly onImagePress: (imageId: string) => void;
 }
 
@@ -26,6 +28,7 @@ interface ImageGalleryProps {
 export function ImageGallery({
   images,
   header,
+  isImageChecked,
   onImagePress,
 }: ImageGalleryProps): ReactNode {
   const { t } = useTranslation("images");
@@ -52,6 +55,12 @@ export function ImageGallery({
               key={image.id}
               image={image}
               size="large"
+              choice={
+                isImageChecked && {
+                  role: "checkbox",
+                  isChecked: isImageChecked(image.id),
+                }
+              }
               onPress={() => onImagePress(image.id)}
             />
           ))}

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -6,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Image, StyleSheet, View } from "react-native";
 
+import { CheckMark } from "../../../components/checkbox-row";
 import { Icon } from "../../../components/icon";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
@@ -26,15 +26,18 @@ interface ImageThumbnailProps {
   readonly image: DatedImage;
   /** A small tile has room for the phase alone. */
   readonly size: "small" | "large";
-  /** Makes the thumbnail a radio button. */
-  readonly isSelected?: boolean;
+  /** Makes the thumbnail selectable. Without it, it is a button. */
+  readonly choice?: {
+    readonly role: "radio" | "checkbox";
+    readonly isChecked: boolean;
+  };
   readonly onPress: () => void;
 }
 
 export function ImageThumbnail({
   image,
   size,
-  isSelected,
+  choice,
   onPress,
 }: ImageThumbnailProps): ReactNode {
   const { t } = useTranslation("images");
@@ -51,8 +54,8 @@ export function ImageThumbnail({
 
   return (
     <Touchable
-      role={isSelected === undefined ? "button" : "radio"}
-      aria-checked={isSelected}
+      role={choice?.role}
+      aria-checked={choice?.isChecked}
       aria-label={joinDetails([
         t("datedImage", { date: formatter.formatDate(image.date) }),
         describeImage(image, t, formatter),
@@ -85,11 +88,12 @@ export function ImageThumbnail({
           </Text>
         </View>
       )}
-      {isSelected && (
-        <View style={[StyleSheet.absoluteFill, styles.selection]}>
-          <View style={styles.checkMark}>
-            <Icon icon={Check} color="onPrimary" size={sizes.iconSmall} />
-          </View>
+      {choice?.isChecked && (
+        <View style={[StyleSheet.absoluteFill, styles.selection]} />
+      )}
+      {(choice?.isChecked || choice?.role === "checkbox") && (
+        <View style={styles.checkMark}>
+          <CheckMark isChecked={choice.isChecked} />
         </View>
       )}
     </Touchable>
@@ -108,16 +112,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   failed: { backgroundColor: colors.danger },
   selection: {
-    alignItems: "flex-start",
     borderRadius: radii.field,
     borderWidth: 3 * sizes.border,
     borderColor: colors.primary,
   },
-  checkMark: {
-    padding: sizes.border,
-    borderBottomRightRadius: radii.mark,
-    backgroundColor: colors.primary,
-  },
+  checkMark: { position: "absolute", top: spacing.xs, left: spacing.xs },
   tags: {
     position: "absolute",
     left: spacing.xs,

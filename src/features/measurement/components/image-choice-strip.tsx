@@ -46,7 +46,7 @@ export function ImageChoiceStrip({
               <ImageThumbnail
                 image={image}
                 size="small"
-                isSelected={image.id === selectedId}
+                choice={{ role: "radio", isChecked: image.id === selectedId }}
                 onPress={() => onSelect(image.id)}
               />
               <Text

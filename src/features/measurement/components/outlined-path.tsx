@@ -6,7 +6,7 @@ import { useTheme } from "../../../theme/use-theme";
 const STROKES = {
   angle: { color: "photoAccent", width: 2, outlineWidth: 4, opacity: 1 },
   guide: { color: "onPhoto", width: 1.25, outlineWidth: 2.5, opacity: 1 },
-  grid: { color: "onPhoto", width: 0.5, outlineWidth: 1.5, opacity: 0.45 },
+  grid: { color: "onPhoto", width: 0.5, outlineWidth: 1.25, opacity: 0.4 },
 } as const;
 const DASH_PATTERN = [6, 6];
 
