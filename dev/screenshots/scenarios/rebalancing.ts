@@ -1,22 +1,17 @@
 import { expect, type Page } from "@playwright/test";
 
-import { enableCondition } from "../../playwright/conditions";
 import { openNewestCycle } from "../../playwright/open-cycle";
+import {
+  addOfflineSession,
+  openColumn,
+  openNewestSession,
+} from "../../playwright/open-session";
 import { scenario } from "../scenario";
 import { seedCycle } from "../seed-cycle";
 
-async function openRebalancing(
-  page: Page,
-  lastName: string,
-  sessionIndex = 0,
-): Promise<void> {
-  await openNewestCycle(page, lastName);
-  await page
-    .getByRole("button", { name: /^Session \d/ })
-    .nth(sessionIndex)
-    .click();
-  await page.getByRole("button", { name: /^Rebalancing/ }).click();
-  await expect(page.getByRole("tab", { name: "Compare" })).toBeVisible();
+async function openRebalancing(page: Page, lastName: string): Promise<void> {
+  await openNewestSession(page, lastName);
+  await openColumn(page, "Rebalancing");
 }
 
 async function selectTab(page: Page, name: string): Promise<void> {
@@ -47,11 +42,12 @@ scenario(
 
 scenario("follow-up", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
-  await openNewestCycle(page, "Oliveira");
-  await enableCondition(page, "offline");
-  await page.getByRole("button", { name: "Add session" }).click();
-  await page.getByRole("button", { name: /^Rebalancing/ }).click();
+  await addOfflineSession(page, "Oliveira");
+  await openColumn(page, "Rebalancing");
   await expect(page.getByRole("button", { name: "Same joint" })).toBeVisible();
+  await page.getByRole("slider").click();
+  await expect(page.getByRole("radio", { name: "Pain 5 of 10" })).toBeChecked();
+  await page.getByRole("button", { name: "Clear pain" }).click();
   await captureScreen("follow-up");
 
   await page.getByRole("button", { name: "Same joint" }).click();
@@ -73,6 +69,17 @@ scenario("follow-up", async ({ page, launchSignedIn, captureScreen }) => {
   await captureScreen("compare-not-available");
 });
 
+scenario(
+  "long joint label",
+  async ({ page, launchSignedIn, captureScreen }) => {
+    await launchSignedIn("demo");
+    await addOfflineSession(page, "Vasconcelos");
+    await openColumn(page, "Rebalancing");
+    await page.getByRole("button", { name: "Same joint" }).click();
+    await captureScreen("long-joint-label");
+  },
+);
+
 scenario("worsened", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
   await openRebalancing(page, "Ávila");
@@ -83,7 +90,12 @@ scenario(
   "archived posture",
   async ({ page, launchSignedIn, captureScreen }) => {
     await launchSignedIn("demo");
-    await openRebalancing(page, "Sow", -1);
+    await openNewestCycle(page, "Sow");
+    await page
+      .getByRole("button", { name: /^Session \d/ })
+      .last()
+      .click();
+    await openColumn(page, "Rebalancing");
     await selectTab(page, "Pre");
     await page
       .getByRole("checkbox", { name: "Archived" })

@@ -41,8 +41,11 @@ export function CopyPosturesRow({
     saveItems: onSave,
   };
   const actions = {
-    pre: useSameAsLast({ ...options, source }),
-    post: useCopyAction({
+    pre: useSameAsLast<IncorrectPosture, Entries | null>({
+      ...options,
+      source,
+    }),
+    post: useCopyAction<IncorrectPosture, Entries | null>({
       ...options,
       label,
       message: t("postures.copiedPre"),
