@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import Camera from "lucide-react-native/icons/camera";
-import Columns2 from "lucide-react-native/icons/columns-2";
 import Images from "lucide-react-native/icons/images";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,7 +39,6 @@ function PatientImages({ records, scope }: PatientImagesProps): ReactNode {
   const compareButton = images.length > 1 && (
     <Button
       label={t("measurement:comparison.title")}
-      icon={Columns2}
       variant="secondary"
       onPress={() => navigation.navigate("BeforeAfter", { patientId })}
     />

@@ -12,7 +12,7 @@ export const measurement = {
     },
     plumbLine: {
       name: "Plumb line",
-      hint: "Drag the handle until the ring is on your reference point.",
+      hint: "Move the ring onto your reference point.",
       remove: "Remove plumb line",
       removed: "Plumb line removed from this image",
     },
