@@ -13,8 +13,8 @@ import { useListActions } from "../hooks/use-list-actions";
 import { EditableItemRow } from "./editable-item-row";
 import { ListFooter } from "./list-footer";
 
-/** Without this vertical distance, the drag gesture would capture swipes and the back gesture. */
-const DRAG_ACTIVATION_DISTANCE = 10;
+/** Above the distance at which the system starts to scroll, so the drag gesture captures neither a scroll nor a swipe. */
+const DRAG_ACTIVATION_DISTANCE = 12;
 
 interface EditableListProps {
   readonly kind: ListKind;

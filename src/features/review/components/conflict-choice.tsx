@@ -9,7 +9,11 @@ import { useReviewActions } from "../../../core/review/review-hooks";
 import type { ConflictItem } from "../../../core/review/review-items";
 import { createThemedStyles } from "../../../theme/create-themed-styles";
 import { radii, sizes, spacing } from "../../../theme/tokens";
-import { describeValue, getFieldLabel } from "../domain/describe-field";
+import {
+  describeValue,
+  getFieldLabel,
+  sortByField,
+} from "../domain/describe-field";
 import type { DescriptionContext } from "../domain/description-context";
 import { useReportOutcome } from "../hooks/use-report-outcome";
 import { FieldValue } from "./field-value";
@@ -47,7 +51,7 @@ export function ConflictChoice({
 
   return (
     <>
-      {item.fields.map(({ field, ...values }) => {
+      {sortByField(item.collection, item.fields).map(({ field, ...values }) => {
         const label = getFieldLabel(item.collection, field, context);
         return (
           <View

@@ -71,10 +71,8 @@ export function ReviewCard({ item }: ReviewCardProps): ReactNode {
         {item.type === "refused-deletion" && (
           <DeletionActions item={item} context={context} />
         )}
-        {item.type === "refused-edit" && (
-          <EnteredValues item={item} context={context} />
-        )}
         {item.type === "refused-upload" && <ReviewImage image={item.image} />}
+        <EnteredValues item={item} context={context} />
         {"reason" in item && (
           <RefusalActions item={item} onOpenRecord={openRecord} />
         )}

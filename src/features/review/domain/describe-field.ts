@@ -41,13 +41,13 @@ export function describeValue(
   return description || context.t("values.empty");
 }
 
-/** Returns `fields` in the order of the screens that edit them. */
-export function sortFields(
+/** Returns `entries` in the order of the screens that edit their fields. */
+export function sortByField<Entry extends { readonly field: string }>(
   collection: Collection,
-  fields: readonly string[],
-): string[] {
+  entries: readonly Entry[],
+): Entry[] {
   const order = Object.keys(getDescriptors(collection));
-  return [...fields].sort(
-    (first, second) => order.indexOf(first) - order.indexOf(second),
+  return [...entries].sort(
+    (first, second) => order.indexOf(first.field) - order.indexOf(second.field),
   );
 }

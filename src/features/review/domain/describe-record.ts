@@ -42,7 +42,7 @@ function describeSubject(
         subject.name,
       ]);
     case "profiles":
-      return t("records.profile");
+      return t("account:profile.title");
     case "conflicts":
       return t("records.conflict");
   }

@@ -7,9 +7,11 @@ import type { Formatter } from "../../../i18n/formatter";
 /** A field keeps the label that it has on its own screen. */
 export const DESCRIPTION_NAMESPACES = [
   "review",
+  "account",
   "common",
   "cycles",
   "gpr",
+  "images",
   "lists",
   "patients",
   "rebalancing",

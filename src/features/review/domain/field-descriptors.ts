@@ -4,6 +4,7 @@ import type {
   EditableCollection,
   EditableValues,
 } from "../../../core/records/empty-values";
+import { calculateAngleDeg } from "../../measurement/domain/angle";
 import type { HistorySection } from "../../patients/domain/medical-history";
 import type { DESCRIPTION_NAMESPACES } from "./description-context";
 import {
@@ -104,9 +105,13 @@ export const FIELD_DESCRIPTORS: {
     ],
   },
   images: {
-    view: ["fields.view", (view, { t }) => t(`values.views.${view}`)],
-    phase: ["fields.phase", (phase, { t }) => t(`rebalancing:tabs.${phase}`)],
-    anglePoints: ["fields.measuredAngle", (_points, { t }) => t("values.yes")],
+    view: ["images:tags.view", (view, { t }) => t(`images:views.${view}`)],
+    phase: ["images:tags.phase", (phase, { t }) => t(`images:phases.${phase}`)],
+    anglePoints: [
+      "fields.measuredAngle",
+      (points, { formatter }) =>
+        formatter.formatDegrees(calculateAngleDeg(points)),
+    ],
     plumbLineX: [
       "fields.plumbLine",
       (x, { t }) => t("values.plumbLine", { pixels: Math.round(x) }),
@@ -119,11 +124,14 @@ export const FIELD_DESCRIPTORS: {
     deleted: ["fields.deletedItem", formatFlag],
   },
   profiles: {
-    name: ["fields.profile.name", formatText],
-    practiceName: ["fields.profile.practiceName", formatText],
-    registrationNumber: ["fields.profile.registrationNumber", formatText],
-    phone: ["fields.profile.phone", formatText],
-    email: ["fields.profile.email", formatText],
-    address: ["fields.profile.address", formatText],
+    name: ["account:profile.fields.name", formatText],
+    practiceName: ["account:profile.fields.practiceName", formatText],
+    registrationNumber: [
+      "account:profile.fields.registrationNumber",
+      formatText,
+    ],
+    phone: ["account:profile.fields.phone", formatText],
+    email: ["account:profile.fields.email", formatText],
+    address: ["account:profile.fields.address", formatText],
   },
 };

@@ -1,4 +1,6 @@
-import type { RowTypes } from "../../../core/records/record-types";
+import { EMPTY_VALUES } from "../../../core/records/empty-values";
+import { findChangedFields, pickFields } from "../../../core/records/fields";
+import type { FieldValues, RowTypes } from "../../../core/records/record-types";
 import type { ReviewItem } from "../../../core/review/review-items";
 
 /** A record that is gone may lack fields, or hold their empty values. */
@@ -19,7 +21,17 @@ export function getSessionId(item: ReviewItem): string | undefined {
   return ("sessionId" in subject && subject.sessionId) || undefined;
 }
 
+/** For an upload, these are the tags and measurements added to the image. */
+export function getEnteredValues(item: ReviewItem): FieldValues {
+  if (item.type === "refused-edit") return item.values;
+  if (item.type !== "refused-upload") return {};
+  return pickFields(
+    item.image,
+    findChangedFields(EMPTY_VALUES.images, item.image),
+  );
+}
+
 export function getFieldNames(item: ReviewItem): string[] {
   if (item.type === "conflict") return item.fields.map(({ field }) => field);
-  return item.type === "refused-edit" ? Object.keys(item.values) : [];
+  return Object.keys(getEnteredValues(item));
 }

@@ -56,7 +56,6 @@ export const review = {
     datedSession: "Session of {{date}}",
     rebalancing: { pre: "Rebalancing, Pre", post: "Rebalancing, Post" },
     image: "Image",
-    profile: "Your profile",
     conflict: "Choice between two versions",
   },
   fields: {
@@ -66,20 +65,10 @@ export const review = {
     photoFamilies: "Posture families from the photo",
     interviewFamilies: "Posture families from the interview",
     scoliosisEnabled: "Scoliosis overview turned on",
-    view: "View",
-    phase: "Phase",
     measuredAngle: "Measured angle",
     plumbLine: "Plumb line",
     archivedItem: "Archived",
     deletedItem: "Deleted",
-    profile: {
-      name: "Name",
-      practiceName: "Practice name",
-      registrationNumber: "Registration number",
-      phone: "Phone",
-      email: "Email",
-      address: "Address",
-    },
   },
   values: {
     empty: "(empty)",
@@ -87,12 +76,6 @@ export const review = {
     no: "No",
     pair: "{{label}}: {{value}}",
     pain: "{{nrs, number}} out of 10",
-    views: {
-      front: "Front",
-      back: "Back",
-      left: "Left side",
-      right: "Right side",
-    },
     plumbLine: "{{pixels, number}} px from the left edge",
     listRank: "Number {{rank, number}} in the list",
     unknownItem: "An item that hasn’t synced yet",
@@ -105,7 +88,7 @@ export const review = {
     save_one: "Keep this version",
     save_other: "Keep these versions",
   },
-  actions: { correct: "Correct", retry: "Send again", discard: "Discard" },
+  actions: { correct: "Correct it", retry: "Send again", discard: "Discard" },
   discard: {
     "refused-edit": {
       title: "Discard this change?",
@@ -124,7 +107,7 @@ export const review = {
     delete: "Delete anyway",
     title: "Delete it anyway?",
     message:
-      "{{record}}, {{patient}}: everything in it will be deleted from all your devices, with the latest changes. This can’t be undone.",
+      "{{patient}} · {{record}}\n\nEverything in it, including the latest changes, will be deleted from all your devices. This can’t be undone.",
   },
   outcomes: {
     retried: "Queued to send again.",
