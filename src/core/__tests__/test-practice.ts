@@ -151,3 +151,8 @@ export async function setUpOfflineDevice() {
   setup.device.goOffline();
   return setup;
 }
+
+export async function setUpSignedOutDevice() {
+  const practice = createPractice();
+  return { ...practice, device: await launchDevice(practice) };
+}

@@ -13,7 +13,9 @@ import type { AuthStore } from "./auth-store";
 export interface AuthActions {
   register(credentials: LoginRequest): Promise<AuthResult<"email-taken">>;
   signIn(credentials: LoginRequest): Promise<AuthResult<"wrong-credentials">>;
-  requestPasswordReset(request: ResetRequest): Promise<AuthResult>;
+  requestPasswordReset(
+    request: ResetRequest,
+  ): Promise<AuthResult<"email-unavailable">>;
   /** Does not sign in. */
   confirmPasswordReset(
     request: ResetConfirmRequest,
@@ -54,7 +56,9 @@ export function createAuthActions(auth: AuthStore, api: AuthApi): AuthActions {
         auth.saveAuth(await api.logInUser(normalizeEmail(credentials))),
       ),
     requestPasswordReset: (request) =>
-      runAction({}, () => api.requestPasswordReset(normalizeEmail(request))),
+      runAction({ 503: "email-unavailable" }, () =>
+        api.requestPasswordReset(normalizeEmail(request)),
+      ),
     confirmPasswordReset: (request) =>
       runAction({ 400: "invalid-code" }, () =>
         api.confirmPasswordReset({

@@ -1,16 +1,8 @@
 import {
-  createPractice,
-  launchDevice,
   setUpDevice,
   setUpOfflineDevice,
+  setUpSignedOutDevice,
 } from "../../__tests__/test-practice";
-
-const SUCCEEDED = { status: "succeeded" };
-
-async function setUpSignedOutDevice() {
-  const practice = createPractice();
-  return { ...practice, device: await launchDevice(practice) };
-}
 
 describe("signing in", () => {
   test("ignores the email's letter case and spaces", async () => {
@@ -65,26 +57,6 @@ test("registering reports an email that is in use", async () => {
   const result = await device.runtime.authActions.register(credentials);
 
   expect(result).toEqual({ status: "failed", reason: "email-taken" });
-});
-
-test("a reset accepts the emailed code with spaces", async () => {
-  const { device, server, credentials } = await setUpSignedOutDevice();
-  const { email } = credentials;
-  await device.runtime.authActions.requestPasswordReset({
-    email,
-    language: "it",
-  });
-  const code = server.sentEmails[0].code.replace(/\d{4}/, " $& ");
-
-  await device.runtime.authActions.confirmPasswordReset({
-    email,
-    code,
-    password: "new-password",
-  });
-
-  expect(await device.signIn({ email, password: "new-password" })).toEqual(
-    SUCCEEDED,
-  );
 });
 
 describe("launching", () => {
@@ -177,103 +149,5 @@ describe("an expired token", () => {
       "POST /auth/login",
       "GET /sync",
     ]);
-  });
-});
-
-describe("changing the password", () => {
-  test("keeps this device signed in and syncing", async () => {
-    const { device, account } = await setUpDevice();
-
-    await device.runtime.authActions.changePassword({
-      currentPassword: account.password,
-      newPassword: "new-password",
-    });
-    await device.waitUntilIdle();
-    await device.saveNotes("New note");
-    await device.waitUntilIdle();
-
-    expect(account.getRows().patients).toMatchObject([{ notes: "New note" }]);
-  });
-
-  test("reports a wrong current password", async () => {
-    const { device } = await setUpDevice();
-
-    const result = await device.runtime.authActions.changePassword({
-      currentPassword: "wrong-password",
-      newPassword: "new-password",
-    });
-
-    expect(result).toEqual({ status: "failed", reason: "wrong-password" });
-  });
-});
-
-describe("signing out", () => {
-  test("erases the records, queue, files and token", async () => {
-    const { device } = await setUpDevice();
-    await device.user.downloadExport("en");
-    await device.importSessionImage();
-    device.saveNotes("New note");
-
-    await device.runtime.authActions.signOut();
-    await device.waitUntilIdle();
-
-    expect([...device.services.keyValueStorage.values.keys()]).toEqual([
-      "device/installation",
-    ]);
-    expect(device.services.fileStorage.files.size).toBe(0);
-    expect(await device.services.tokenStorage.readToken()).toBeNull();
-  });
-
-  test("is completed at the next launch after an interruption", async () => {
-    const { device } = await setUpDevice();
-    device.services.keyValueStorage.stopAfterWrites(1);
-    device.runtime.authActions.signOut();
-
-    await device.restart();
-
-    expect(device.getAuthState()).toEqual({
-      status: "signed-out",
-      previousEmail: null,
-    });
-    expect([...device.services.keyValueStorage.values.keys()]).toEqual([
-      "device/installation",
-    ]);
-  });
-});
-
-test("deleting the account erases it from the server and the device", async () => {
-  const { device, server, account } = await setUpDevice();
-
-  const result = await device.runtime.authActions.deleteAccount({
-    currentPassword: account.password,
-  });
-
-  expect(result).toEqual(SUCCEEDED);
-  expect(server.hasAccount(account.email)).toBe(false);
-  expect([...device.services.keyValueStorage.values.keys()]).toEqual([
-    "device/installation",
-  ]);
-});
-
-describe("the export", () => {
-  test("stays in the cache until the next launch", async () => {
-    const { device } = await setUpDevice();
-    const { files } = device.services.fileStorage;
-
-    await device.user.downloadExport("en");
-    expect([...files.keys()]).toEqual([
-      "file:///cache/shared/aplomb-export-2027-01-09.zip",
-    ]);
-
-    await device.restart();
-    expect(files.size).toBe(0);
-  });
-
-  test("fails while offline", async () => {
-    const { device } = await setUpOfflineDevice();
-
-    expect(await device.user.downloadExport("en")).toEqual({
-      status: "failed",
-    });
   });
 });
