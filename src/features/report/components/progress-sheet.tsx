@@ -24,8 +24,10 @@ export function ProgressSheet({
 }: ProgressSheetProps): ReactNode {
   const { t } = useTranslation(["report", "common"]);
   const { colors } = useTheme();
-  const { stage, ...counts } = progress;
-  const label = t(`progress.${stage}`, counts);
+  const label =
+    "total" in progress
+      ? t(`progress.${progress.stage}`, progress)
+      : t(`progress.${progress.stage}`);
 
   return (
     <Sheet title={t("progress.title")} onClose={onCancel}>

@@ -81,13 +81,13 @@ export function renderTextField(label: string, text: string): Block {
   return renderFieldGroup(label, [renderText(text)]);
 }
 
-/** "Forward head, Tilted pelvis (Standing)". Adjacent lists run on in one paragraph. */
+/** "Forward head, Tilted pelvis (Standing)". Adjacent lists share a line if they fit. */
 export function renderNameList(
   names: readonly string[],
-  category: string,
+  category: string | null,
 ): Block {
   if (names.length === 0) return null;
-  const suffix = html`<small>(${category})</small>`;
+  const suffix = category && html`<small>(${category})</small>`;
   return html`<span class="inline-item">${names.join(", ")} ${suffix}</span>`;
 }
 
@@ -139,15 +139,17 @@ export const LAYOUT_STYLES = css`
     display: block;
     white-space: pre-wrap;
   }
-  .inline-item + .inline-item::before {
-    content: " · ";
+  .inline-item {
+    display: inline-block;
+    max-width: 100%;
+    padding-right: 10px;
   }
   .ruled {
     font-size: 10.5px;
   }
   .ruled th,
   .ruled td {
-    padding: 2px 0;
+    padding: 1px 0;
     border-bottom: 1px solid ${colors.surfaceSubtle};
     vertical-align: baseline;
   }

@@ -41,8 +41,10 @@ export function buildPageStyles(footerText: string): Html {
     }
     body {
       ${SYSTEM_FONT};
+      /* The page clips a border or glyph that touches its edge. */
+      padding: 0 1px;
       font-size: 11px;
-      line-height: 1.4;
+      line-height: 1.35;
       color: ${colors.text};
       overflow-wrap: break-word;
       -webkit-text-size-adjust: none;

@@ -13,7 +13,7 @@ export const report = {
     summary: "Treatment summary",
     lastSession: "Last session {{date}}",
     legend:
-      "The figures above are the first and the latest values of each cycle. Pre and Post are measured before and after a session’s treatment. Pain is rated from 0 to 10 on the numerical rating scale (NRS), and rebalancing tests count incorrect postures. A session’s change is a percentage of Pre, and is positive for fewer incorrect postures, less pain or a wider angle.",
+      "The figures above are the first and the latest values of each cycle. Pre and Post are measured before and after a session’s treatment. Pain is rated from 0 to 10 on the numerical rating scale (NRS), and rebalancing tests count incorrect postures. A session’s change is a percentage of Pre, and is positive for fewer incorrect postures, less pain or a wider angle. In the posture families, a dot is the therapist’s mark and a number counts findings.",
     cycle: "Cycle: {{title}}",
     change: "Change",
     noAssessment: "No assessment recorded",

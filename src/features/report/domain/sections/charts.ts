@@ -120,6 +120,9 @@ export const CHART_STYLES = css`
     padding-top: 10px;
     page-break-inside: avoid;
   }
+  .column:has(.chart) {
+    vertical-align: bottom;
+  }
   .chart-legend {
     float: right;
   }

@@ -20,7 +20,9 @@ export function renderExam(
         .flatMap(({ cells }) => cells[columnIndex] ?? [])
         .filter(({ id }) => retractionCells.includes(id))
         .map(({ id }) => t(`cells.${id}`));
-      return renderNameList(names, t(`columns.${columnId}`));
+      // The cells of a side column name their side already.
+      const isSide = columnId === "left" || columnId === "right";
+      return renderNameList(names, isSide ? null : t(`columns.${columnId}`));
     });
   }
 

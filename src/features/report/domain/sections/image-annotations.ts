@@ -14,17 +14,31 @@ import {
 import { html, type Html } from "../html";
 import type { Block } from "../layout";
 
-const MAX_SECTOR_RADIUS = 18;
+const MAX_SECTOR_RADIUS = 14;
+
+const STROKES = {
+  angle: { color: colors.photoAccent, width: 1.4, dashArray: "none" },
+  plumbLine: { color: colors.onPhoto, width: 0.4, dashArray: "4 4" },
+};
 
 /** A light line with a dark outline shows on a white wall and on an X-ray. */
 function renderOutlinedPath(
   pathData: string,
-  color: string,
-  dashArray = "none",
+  variant: keyof typeof STROKES,
 ): Html {
-  return html`<g fill="none" stroke-linejoin="round">
-    <path d="${pathData}" stroke="${colors.emphasis}" stroke-width="2" />
-    <path d="${pathData}" stroke="${color}" stroke-dasharray="${dashArray}" />
+  const { color, width, dashArray } = STROKES[variant];
+  return html`<g fill="none" stroke-linecap="round" stroke-linejoin="round">
+    <path
+      d="${pathData}"
+      stroke="${colors.emphasis}"
+      stroke-width="${2 * width}"
+    />
+    <path
+      d="${pathData}"
+      stroke="${color}"
+      stroke-width="${width}"
+      stroke-dasharray="${dashArray}"
+    />
   </g>`;
 }
 
@@ -46,7 +60,7 @@ function renderAngle(
       fill="${colors.photoAccent}"
       fill-opacity="0.6"
     />`,
-    renderOutlinedPath(armsPath, colors.photoAccent),
+    renderOutlinedPath(armsPath, "angle"),
   ];
 }
 
@@ -60,11 +74,7 @@ export function renderAnnotations(
   const angleDeg = calculateAngleDeg(anglePoints);
   const shapes = [
     plumbLineX !== null &&
-      renderOutlinedPath(
-        buildPlumbLinePath(frame, plumbLineX),
-        colors.onPhoto,
-        "4 3",
-      ),
+      renderOutlinedPath(buildPlumbLinePath(frame, plumbLineX), "plumbLine"),
     anglePoints && renderAngle(anglePoints, frame),
   ];
   const angleLabel =

@@ -5,12 +5,7 @@ import type { DatedImage } from "../../../images/domain/image-selection";
 import { describeImage } from "../../../images/domain/image-tags";
 import { fitImage } from "../../../measurement/domain/image-frame";
 import { css, html, type Html } from "../html";
-import {
-  type Block,
-  keepTogether,
-  renderField,
-  renderTitledSection,
-} from "../layout";
+import { type Block, keepTogether, renderTitledSection } from "../layout";
 import type { ReportContext } from "../report-context";
 import { renderAnnotations } from "./image-annotations";
 
@@ -21,8 +16,8 @@ interface ImageGrid {
 }
 
 const SESSION_GRID: ImageGrid = {
-  columnCount: 3,
-  maxSize: { width: 248, height: 216 },
+  columnCount: 4,
+  maxSize: { width: 272, height: 204 },
 };
 /** Larger, because these images are usually X-rays. */
 const PATIENT_GRID: ImageGrid = {
@@ -62,21 +57,18 @@ function renderFigureRows(
   images: readonly DatedImage[],
   { columnCount, maxSize }: ImageGrid,
   context: ReportContext,
-): Html[][] {
+): Html[] {
   return splitIntoBatches(
     images.map((image) => renderFigure(image, maxSize, context)),
     columnCount,
-  );
+  ).map(keepTogether);
 }
 
 export function renderSessionImages(
   images: readonly DatedImage[],
   context: ReportContext,
 ): Html[] {
-  const label = context.i18n.t("images:title");
-  return renderFigureRows(images, SESSION_GRID, context).map(
-    (figures, rowIndex) => renderField(rowIndex === 0 ? label : "", figures),
-  );
+  return renderFigureRows(images, SESSION_GRID, context);
 }
 
 export function renderPatientImages(
@@ -85,7 +77,7 @@ export function renderPatientImages(
 ): Block {
   return renderTitledSection(
     context.i18n.t("report:document.patientImages"),
-    renderFigureRows(images, PATIENT_GRID, context).map(keepTogether),
+    renderFigureRows(images, PATIENT_GRID, context),
   );
 }
 
@@ -93,7 +85,7 @@ export const IMAGE_STYLES = css`
   .figure {
     display: inline-block;
     min-width: 80px;
-    margin: 6px 8px 0 0;
+    margin: 6px 7px 0 0;
     vertical-align: top;
     page-break-inside: avoid;
   }

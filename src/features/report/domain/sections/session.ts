@@ -61,8 +61,8 @@ export function renderSession(
 
 export const SESSION_STYLES = css`
   .session-title {
-    margin-top: 12px;
-    padding: 3px 8px;
+    margin-top: 10px;
+    padding: 2px 8px;
     border-radius: 5px;
     background: ${colors.primaryTint};
   }
@@ -72,8 +72,11 @@ export const SESSION_STYLES = css`
     color: ${colors.primary};
   }
   .assessment .column {
-    padding-top: 4px;
-    padding-bottom: 2px;
+    padding-top: 3px;
+    padding-bottom: 1px;
+  }
+  .assessment > .field {
+    padding: 2px 0;
   }
   .assessment .ruled tbody tr:last-child > * {
     border: 0;

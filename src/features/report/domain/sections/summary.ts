@@ -1,4 +1,3 @@
-import { joinDetails } from "../../../../i18n/text";
 import { lightColors as colors } from "../../../../theme/colors";
 import { formatCycleTitle } from "../../../cycles/domain/cycle-title";
 import { createProgressFormatter } from "../../../progress/domain/progress-formatter";
@@ -15,7 +14,7 @@ function renderTrends(
   { i18n, formatter }: ReportContext,
 ): Html[] {
   const t = i18n.getFixedT(null, "progress");
-  const { formatTitle, formatValue } = createProgressFormatter(t, formatter);
+  const { formatValue } = createProgressFormatter(t, formatter);
 
   return buildTrends(series).map(({ lineName, firstValue, lastValue }) => {
     const values = [firstValue, lastValue]
@@ -24,7 +23,8 @@ function renderTrends(
     const curve = lineName === "secondCobbDeg" ? t(`lines.${lineName}`) : null;
     return html`<div class="trend">
       <p>${values.join(" → ")}</p>
-      <small>${joinDetails([formatTitle(series), curve])}</small>
+      <small>${t(`titles.${series.metric}`)}</small>
+      <small>${curve ?? series.joint}</small>
     </div>`;
   });
 }
