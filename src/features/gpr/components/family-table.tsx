@@ -8,7 +8,7 @@ import { RowText } from "../../../components/row-text";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
 import type { Session } from "../../../core/records/record-types";
-import { sizes, spacing, typography } from "../../../theme/tokens";
+import { spacing, typography } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
 import { useToggleMark } from "../../sessions/hooks/use-session-marks";
 import { COUNT_STEPS, MARK_STEPS } from "../domain/assessment-steps";

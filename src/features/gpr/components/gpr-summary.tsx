@@ -31,12 +31,12 @@ export function GprSummary({ session }: GprSummaryProps): ReactNode {
       ))}
       {gprOverview ? <Text numberOfLines={2}>{gprOverview}</Text> : null}
       {postures ? (
-        <Text color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {postures}
         </Text>
       ) : null}
       {homeExercises ? (
-        <Text color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {t("homeExercises.summary", { exercises: homeExercises })}
         </Text>
       ) : null}

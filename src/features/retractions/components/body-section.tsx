@@ -34,7 +34,7 @@ export function BodySection({
   const { figureScale, figureColumnWidth } = exam.layout;
 
   return (
-    <View>
+    <View style={styles.section}>
       <View
         style={[
           styles.figure,
@@ -86,6 +86,7 @@ export function BodySection({
 }
 
 const styles = StyleSheet.create({
+  section: { marginTop: -spacing.xs },
   figure: { position: "absolute", top: -spacing.sm, left: "50%" },
   headings: { justifyContent: "flex-end", paddingBottom: spacing.sm },
   row: { justifyContent: "center", paddingVertical: spacing.xs / 2 },

@@ -67,7 +67,7 @@ export function ExamCellToggle({
         )}
       </View>
       {isHighlighted && (
-        <View style={!hasInlineCheck && styles.cornerCheck}>
+        <View style={hasInlineCheck ? styles.inlineCheck : styles.cornerCheck}>
           <Icon
             icon={Check}
             color="onPrimary"
@@ -83,15 +83,17 @@ const useStyles = createThemedStyles((colors) => ({
   cell: {
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: spacing.sm + sizes.border,
-    paddingRight: spacing.xs + sizes.border,
+    paddingHorizontal: spacing.sm + sizes.border,
     paddingVertical: spacing.xs / 2,
     borderRadius: radii.field,
     borderWidth: sizes.border,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
-  narrow: { paddingLeft: spacing.sm, paddingRight: 0 },
+  narrow: {
+    paddingLeft: spacing.sm - sizes.border,
+    paddingRight: sizes.border,
+  },
   wide: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
@@ -99,6 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   highlighted: { borderColor: colors.primary, backgroundColor: colors.primary },
   text: { flex: 1 },
+  inlineCheck: { marginRight: -spacing.xs },
   cornerCheck: {
     position: "absolute",
     top: -spacing.xs,

@@ -9,24 +9,32 @@ import { sizes, spacing, typography } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
 import type { SessionRecords } from "../../sessions/domain/session-records";
 import { useCopyLastMarks } from "../../sessions/hooks/use-session-marks";
-import { describeFindings } from "../domain/findings";
+import type { TableId } from "../domain/exam-tables";
+import { formatFinding, getFindings } from "../domain/findings";
 
 const SUMMARY_LINE_COUNT = 2;
 
 interface FindingsFooterProps {
   readonly records: SessionRecords;
+  /** The visible table. Its findings come first, so that a truncated summary still follows each tap. */
+  readonly tableId: TableId;
 }
 
 /** With enlarged text it shows the count alone, and leaves the screen to the table. */
-export function FindingsFooter({ records }: FindingsFooterProps): ReactNode {
+export function FindingsFooter({
+  records,
+  tableId,
+}: FindingsFooterProps): ReactNode {
   const { t } = useTranslation("retractions");
   const { isCompact } = useLayout();
   const copyAction = useCopyLastMarks(records, "retractionCells");
-  const labels = describeFindings(records.session.retractionCells, t);
+  const labels = getFindings(records.session.retractionCells, tableId).map(
+    (finding) => formatFinding(finding, t),
+  );
   const hasFindings = labels.length > 0;
 
   return (
-    <View style={styles.footer}>
+    <View style={!isCompact && styles.footer}>
       <View style={styles.header}>
         <Text variant="label" color="textSecondary">
           {hasFindings

@@ -9,6 +9,7 @@ import { FigureMarker } from "./figure-marker";
 const SCALE = 0.46;
 const OUTLINE_WIDTH = 1.1 / SCALE;
 const MARKER_SCALE = 0.55 / SCALE;
+const ARM_OPACITY = 0.1;
 /** The least space above the head and below the marker. */
 const TOP_MARGIN = 5;
 const BOTTOM_MARGIN = 9;
@@ -26,7 +27,7 @@ export function ProfileView({
   height,
 }: ProfileViewProps): ReactNode {
   const { colors } = useTheme();
-  const { plumbLineX, outlinePath } = BODY_FIGURE;
+  const { plumbLineX, outlinePath, armPath } = BODY_FIGURE;
   const fitsWithHead = markerY * SCALE <= height - BOTTOM_MARGIN;
   const offsetY = fitsWithHead ? TOP_MARGIN : height / 2 - markerY * SCALE;
 
@@ -40,6 +41,7 @@ export function ProfileView({
         stroke={colors.primary}
         strokeWidth={OUTLINE_WIDTH}
       />
+      <Path d={armPath} fill={colors.primary} opacity={ARM_OPACITY} />
       <FigureMarker
         x={plumbLineX}
         y={markerY}

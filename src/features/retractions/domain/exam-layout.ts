@@ -8,7 +8,7 @@ const MIN_FIGURE_COLUMN_WIDTH = 84;
 const MAX_FIGURE_COLUMN_WIDTH = 200;
 /** The column that holds the body figure at scale 1, from its toes to as far behind its plumb line. */
 const FULL_SIZE_FIGURE_WIDTH = 100;
-const TABLET_FIGURE_SCALE = 1.35;
+const TABLET_FIGURE_SCALE = 1.5;
 const TABLET_MIN_CONTENT_WIDTH = 560;
 
 export interface ExamLayout {

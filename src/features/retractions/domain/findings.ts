@@ -22,9 +22,19 @@ const ALL_FINDINGS: readonly Finding[] = TABLE_IDS.flatMap((tableId) =>
     .map((cell) => ({ ...cell, tableId })),
 );
 
-/** Returns the highlighted cells in table order, and skips ids that this version does not know. */
-export function getFindings(cellIds: readonly string[]): Finding[] {
-  return ALL_FINDINGS.filter(({ id }) => cellIds.includes(id));
+/**
+ * Returns the highlighted cells in table order, after those of `firstTableId`.
+ * Skips ids that this version does not know.
+ */
+export function getFindings(
+  cellIds: readonly string[],
+  firstTableId?: TableId,
+): Finding[] {
+  const findings = ALL_FINDINGS.filter(({ id }) => cellIds.includes(id));
+  return [
+    ...findings.filter(({ tableId }) => tableId === firstTableId),
+    ...findings.filter(({ tableId }) => tableId !== firstTableId),
+  ];
 }
 
 export function countTableFindings(
@@ -43,14 +53,19 @@ export function formatTablePrefix(
   return t("tablePrefix", { table: t(`tables.${tableId}`) });
 }
 
-/** Returns labels such as "6 areas: Flat back", in table order. */
+/** "6 areas: Flat back" */
+export function formatFinding(
+  { id, tableId }: Finding,
+  t: TFunction<"retractions">,
+): string {
+  return `${formatTablePrefix(tableId, t)} ${t(`cells.${id}`)}`;
+}
+
 export function describeFindings(
   cellIds: readonly string[],
   t: TFunction<"retractions">,
 ): string[] {
-  return getFindings(cellIds).map(
-    ({ id, tableId }) => `${formatTablePrefix(tableId, t)} ${t(`cells.${id}`)}`,
-  );
+  return getFindings(cellIds).map((finding) => formatFinding(finding, t));
 }
 
 export function getRowHighlights(

@@ -60,13 +60,9 @@ export const ROW_FIGURES: Record<RowId, ProfileFigure | BackFigure> = {
   head: buildProfileFigure(42),
   curve: buildProfileFigure(76),
   correction: buildProfileFigure(112),
-  tilt: buildBackFigure(
-    { marker: [6.5, 13] },
-    { marker: [8.6, 15.6], headTiltDeg: 18 },
-    HEAD_ZOOM,
-  ),
+  tilt: buildBackFigure({ marker: [6.5, 25] }, { headTiltDeg: 18 }, HEAD_ZOOM),
   headRotation: buildBackFigure(
-    { marker: [4, 23] },
+    { marker: [3.6, 21.5] },
     { isHeadTurned: true },
     HEAD_ZOOM,
   ),

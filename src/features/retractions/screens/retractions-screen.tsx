@@ -34,7 +34,7 @@ export function RetractionsScreen({
               onChange={setTableId}
             />
           }
-          footer={<FindingsFooter records={records} />}
+          footer={<FindingsFooter records={records} tableId={tableId} />}
         >
           <ExamTable session={records.session} tableId={tableId} />
         </AssessmentScreen>

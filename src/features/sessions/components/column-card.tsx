@@ -11,6 +11,8 @@ import { RowText } from "../../../components/row-text";
 import { sizes, spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
 
+const WIDE_MIN_HEIGHT = 168;
+
 interface ColumnFrameProps extends PropsWithChildren {
   readonly onPress?: () => void;
 }
@@ -29,12 +31,14 @@ export function ColumnFrame({
   );
 }
 
-/** Aligns a summary with its column's title. With enlarged text, a column has no icon. */
+/** Aligns a summary with its column's title, unless it needs the whole width. */
 export function ColumnBody({ children }: PropsWithChildren): ReactNode {
-  const { isCompact } = useLayout();
+  const { isNarrow } = useLayout();
 
   return (
-    <View style={[styles.body, !isCompact && styles.indentedBody]}>
+    <View
+      style={[styles.body, isNarrow ? styles.narrowBody : styles.indentedBody]}
+    >
       {children}
     </View>
   );
@@ -69,12 +73,18 @@ export function ColumnCard({
 
 const styles = StyleSheet.create({
   frame: { gap: 0, padding: 0 },
-  wideFrame: { flexBasis: "40%", flexGrow: 1, minWidth: 0 },
+  wideFrame: {
+    flexBasis: "40%",
+    flexGrow: 1,
+    minWidth: 0,
+    minHeight: WIDE_MIN_HEIGHT,
+  },
   header: { paddingBottom: 0 },
   body: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.lg,
     paddingBottom: spacing.md,
   },
+  narrowBody: { paddingTop: spacing.xs },
   indentedBody: { paddingLeft: spacing.lg + sizes.tile + spacing.md },
 });

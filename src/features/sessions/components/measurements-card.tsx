@@ -85,10 +85,13 @@ export function MeasurementsCard({
     <Card style={styles.card}>
       {fields.map((field, index) => {
         const nextField = fields[index + 1];
+        const isUnpaired = index === 0 && fields.length % 2 === 1;
         return (
           <View
             key={field}
-            style={isCompact ? styles.fullWidth : styles.halfWidth}
+            style={
+              isCompact || isUnpaired ? styles.fullWidth : styles.halfWidth
+            }
           >
             <MeasurementInput
               records={records}

@@ -72,7 +72,7 @@ export function ScoliosisColumn({
   onOpen,
 }: ScoliosisColumnProps): ReactNode {
   const { t } = useTranslation("sessions");
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const { updateRecord } = useRecordActions();
   const scoliosis = getVisibleScoliosis(session);
   const hasHiddenValues =
@@ -90,6 +90,13 @@ export function ScoliosisColumn({
           updateRecord(getSessionTarget(session), { scoliosisEnabled })
         }
       />
+      {!scoliosis && isWide && (
+        <ColumnBody>
+          <Text color="textSecondary" style={styles.offHint}>
+            {t("scoliosis.offHint")}
+          </Text>
+        </ColumnBody>
+      )}
       {scoliosis && (
         <Touchable
           accessibilityHint={t("scoliosis.title")}
@@ -112,6 +119,7 @@ export function ScoliosisColumn({
 }
 
 const styles = StyleSheet.create({
+  offHint: { marginTop: -spacing.md },
   button: { flexGrow: 1 },
   row: {
     flexDirection: "row",

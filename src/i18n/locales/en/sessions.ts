@@ -27,6 +27,7 @@ export const sessions = {
     title: "Scoliosis overview",
     emptySummary: "Add the curve and measurements",
     valuesKept: "The values you entered are kept",
+    offHint: "Turn on to record a curve",
     measurementPrefix: "{{label}}:",
     measurementSection: "Measurements",
     measurementDescription: "Leave empty what you didn’t measure.",
