@@ -6,6 +6,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Banner } from "../../../components/banner";
 import { Button } from "../../../components/button";
+import { CheckboxRow } from "../../../components/checkbox-row";
+import { ListCard } from "../../../components/list-card";
 import { Sheet } from "../../../components/sheet";
 import { Text } from "../../../components/text";
 import { useAuthActions } from "../../../core/auth/auth-hooks";
@@ -25,6 +27,8 @@ export function SignOutSheet({ onClose }: SignOutSheetProps): ReactNode {
   const unsentCounts = useUnsentCounts();
   const losesData = hasUnsentEntries(unsentCounts);
   const [hasFailed, setHasFailed] = useState(false);
+  // Without this step, a double tap on the row under the sheet could erase data.
+  const [acceptsLoss, setAcceptsLoss] = useState(false);
 
   async function confirmSignOut(): Promise<void> {
     const result = await signOut();
@@ -44,7 +48,18 @@ export function SignOutSheet({ onClose }: SignOutSheetProps): ReactNode {
       <Text color="textSecondary">
         {t(losesData ? "signOut.unsentMessage" : "signOut.message")}
       </Text>
-      {losesData && <UnsentBadges counts={unsentCounts} />}
+      {losesData && (
+        <>
+          <UnsentBadges counts={unsentCounts} />
+          <ListCard>
+            <CheckboxRow
+              label={t("signOut.acceptLoss")}
+              isChecked={acceptsLoss}
+              onChange={setAcceptsLoss}
+            />
+          </ListCard>
+        </>
+      )}
       {hasFailed && (
         <Banner
           tone="danger"
@@ -53,21 +68,18 @@ export function SignOutSheet({ onClose }: SignOutSheetProps): ReactNode {
         />
       )}
       <View style={styles.buttons}>
-        {losesData && (
-          <Button
-            label={t("signOut.openSyncStatus")}
-            onPress={openSyncStatus}
-          />
-        )}
         <Button
           label={t(losesData ? "signOut.confirmLoss" : "signOut.action")}
-          variant={losesData ? "dangerOutline" : "primary"}
+          variant={losesData ? "danger" : "primary"}
+          disabled={losesData && !acceptsLoss}
           onPress={confirmSignOut}
         />
         <Button
-          label={t("common:actions.cancel")}
+          label={t(
+            losesData ? "signOut.openSyncStatus" : "common:actions.cancel",
+          )}
           variant="secondary"
-          onPress={onClose}
+          onPress={losesData ? openSyncStatus : onClose}
         />
       </View>
     </Sheet>

@@ -1,7 +1,7 @@
 import Lock from "lucide-react-native/icons/lock";
 import Mail from "lucide-react-native/icons/mail";
 import type { ComponentProps, ReactNode } from "react";
-import type { FieldValues } from "react-hook-form";
+import { type FieldValues, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "../../../components/form-text-field";
@@ -50,12 +50,17 @@ export function NewPasswordField<Values extends FieldValues, Output>(
 ): ReactNode {
   const { t } = useTranslation("auth");
   const { minLength, maxLength } = registerSchema.shape.password;
+  const { form, name } = props;
+  const formState = useFormState({ control: form.control, name });
+  const { invalid } = form.getFieldState(name, formState);
+  const hint = t("fields.passwordHint", { minimum: Number(minLength) });
 
   return (
     <PasswordField
       {...props}
       autoComplete="new-password"
-      hint={t("fields.passwordHint", { minimum: Number(minLength) })}
+      // The error states the same limit.
+      hint={invalid ? undefined : hint}
       characterLimit={maxLength ?? undefined}
     />
   );

@@ -11,7 +11,8 @@ const FIELD_REFUSALS = [
 export type FieldRefusal = (typeof FIELD_REFUSALS)[number];
 
 /** A failure of the whole request. */
-export type RequestFailure = CommonFailure | "reset-rate-limited";
+export type RequestFailure =
+  CommonFailure | "reset-rate-limited" | "email-unavailable";
 
 export function isFieldRefusal(
   reason: FieldRefusal | RequestFailure,

@@ -1,10 +1,9 @@
 import { useAuthActions } from "../../../core/auth/auth-hooks";
 import type { AuthResult } from "../../../core/auth/auth-results";
 import { useLocale } from "../../../i18n/locale-provider";
+import type { RequestFailure } from "../domain/auth-failures";
 
-type SendResetCode = (
-  email: string,
-) => Promise<AuthResult<"reset-rate-limited">>;
+type SendResetCode = (email: string) => Promise<AuthResult<RequestFailure>>;
 
 export function useSendResetCode(): SendResetCode {
   const { requestPasswordReset } = useAuthActions();

@@ -13,6 +13,7 @@ import { useAnnouncement } from "../../../components/use-announcement";
 import { useAsyncPress } from "../../../components/use-async-press";
 import { useBackButton } from "../../../components/use-back-button";
 import { useAuthActions } from "../../../core/auth/auth-hooks";
+import { spacing } from "../../../theme/tokens";
 import { HeroScreen } from "../../auth/components/hero-screen";
 import { useDeviceAuthentication } from "../hooks/use-device-authentication";
 

@@ -2,7 +2,7 @@ export const account = {
   profile: {
     title: "Your profile",
     emptyName: "Add your name",
-    emptyDetails: "It heads your reports",
+    emptyDetails: "Shown on your reports",
     identity: "Therapist",
     description: "These details head every report. All are optional.",
     contact: "Contact",
@@ -42,13 +42,14 @@ export const account = {
     unsentMessage:
       "These are only on this device. Signing out erases them for good.",
     openSyncStatus: "See sync status",
+    acceptLoss: "I don’t need these changes",
     confirmLoss: "Erase and sign out",
     failed: "Couldn’t clear this device. You are still signed in.",
   },
   deletion: {
     title: "Delete account",
-    heading: "This removes, for good",
-    description: "From the server and from this device.",
+    heading: "What will be deleted",
+    description: "For good, from the server and from this device.",
     removed: {
       records: "Every patient, with their history, cycles and sessions",
       images: "Every photo and image",

@@ -19,9 +19,9 @@ export const auth = {
   },
   register: {
     title: "Create an account",
-    heading: "Start your practice’s records",
+    heading: "Welcome to Aplomb",
     message:
-      "One account keeps your phone and tablet in step, and works without a connection.",
+      "One account keeps the same records on your phone and your tablet.",
     submit: "Create account",
   },
   reset: {
@@ -50,6 +50,8 @@ export const auth = {
     "rate-limited": "Too many attempts. Try again in 15 minutes.",
     "reset-rate-limited":
       "Too many codes requested. Use the latest one, or try again in an hour.",
+    "email-unavailable":
+      "The server can’t send email. Try later, or tell the person who runs it.",
     "invalid-input":
       "The server didn’t accept these details. Check them and try again.",
     "storage-failed": "Couldn’t save on this device. Check its free space.",

@@ -18,13 +18,13 @@ export const privacy = {
   },
   offer: {
     title: "Protect your patients’ records",
-    message: "Lock Aplomb with your face, fingerprint or passcode.",
+    message: "Lock with face, fingerprint or passcode.",
     accept: "Turn on lock",
     decline: "Not now",
   },
   locked: {
     title: "Aplomb is locked",
-    message: "Use your face, fingerprint or passcode to open your records.",
+    message: "Unlock with your face, fingerprint or passcode.",
     unlock: "Unlock",
     failed: "Couldn’t confirm that it’s you. Try again, or use your password.",
     usePassword: "Sign in with password",
@@ -50,7 +50,7 @@ export const privacy = {
     failed:
       "The download stopped. Check your connection and this device’s free space.",
     incomplete:
-      "The file is ready, but doesn’t include these, which haven’t reached the server.",
+      "The file is ready. It leaves out what hasn’t reached the server:",
     shareFailed: "The file is ready, but sharing didn’t open.",
     share: "Share file",
   },
