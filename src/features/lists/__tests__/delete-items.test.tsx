@@ -22,11 +22,22 @@ test("a swipe reveals the button that deletes the item", async () => {
   const { user } = await renderBodyAreas({ listItems: [hip, knee] });
 
   await applyExternalChange(() =>
-    fireEvent(getButton("Hip"), "swipeableWillOpen"),
+    fireEvent(getButton("Hip"), "swipeableOpenStartDrag"),
   );
   await user.press(getButton("Delete Hip"));
 
   expect(getListedNames()).toEqual(["Knee"]);
+});
+
+test("a swiped row does not open its sheet", async () => {
+  const { user } = await renderBodyAreas({ listItems: [hip] });
+
+  await applyExternalChange(() =>
+    fireEvent(getButton("Hip"), "swipeableOpenStartDrag"),
+  );
+  await user.press(getButton("Hip"));
+
+  expect(screen.queryByLabelText("Name")).toBeNull();
 });
 
 test("deleting an unused item from its sheet marks it deleted", async () => {

@@ -66,9 +66,11 @@ export function EditableItemRow({
       ref={swipeableRef}
       enabled={!isDragging}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => onSwipeStart(swipeableRef.current)}
-      onSwipeableWillOpen={() => setIsSwiped(true)}
-      onSwipeableWillClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => {
+        setIsSwiped(true);
+        onSwipeStart(swipeableRef.current);
+      }}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <SwipeDeleteButton
           itemName={item.name}
@@ -89,7 +91,10 @@ export function EditableItemRow({
             .find(({ name }) => name === actionName)
             ?.performAction()
         }
-        onPress={onPress}
+        onPress={() => {
+          // The touch that opens or closes the swipe is not a request to rename.
+          if (!isSwiped) onPress();
+        }}
         style={[rowStyles.row, styles.name]}
       >
         <RowText title={item.name} variant="body" />

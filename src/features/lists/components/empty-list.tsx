@@ -6,11 +6,13 @@ import { View } from "react-native";
 import { EmptyState } from "../../../components/empty-state";
 import { LoadingState } from "../../../components/loading-state";
 import { useContentPadding } from "../../../components/use-content-padding";
+import { useListItems } from "../../../core/records/record-hooks";
 import type { ListKind } from "../../../core/records/record-types";
 import {
   useFirstSyncProgress,
   useIsOfflineBannerVisible,
 } from "../../../core/sync/sync-hooks";
+import { getArchivedItems } from "../domain/list-items";
 import { useStandardLists } from "../hooks/use-standard-lists";
 import { ListFooter } from "./list-footer";
 
@@ -23,6 +25,7 @@ export function EmptyList({ kind }: EmptyListProps): ReactNode {
   const padding = useContentPadding();
   const isFirstSyncPending = useFirstSyncProgress() !== null;
   const isOffline = useIsOfflineBannerVisible();
+  const hasArchivedItems = getArchivedItems(useListItems(), kind).length > 0;
   const { loadEmptyLists } = useStandardLists();
 
   if (isFirstSyncPending && !isOffline) return <LoadingState />;
@@ -37,9 +40,11 @@ export function EmptyList({ kind }: EmptyListProps): ReactNode {
           onPress: loadEmptyLists,
         }}
       />
-      <View style={padding}>
-        <ListFooter kind={kind} />
-      </View>
+      {hasArchivedItems && (
+        <View style={padding}>
+          <ListFooter kind={kind} />
+        </View>
+      )}
     </>
   );
 }
