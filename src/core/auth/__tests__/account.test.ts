@@ -103,7 +103,7 @@ test("deleting the account erases it from the server and the device", async () =
     currentPassword: account.password,
   });
 
-  expect(result).toEqual(SUCCEEDED);
+  expect(result).toEqual({ status: "succeeded" });
   expect(server.hasAccount(account.email)).toBe(false);
   expect([...device.services.keyValueStorage.values.keys()]).toEqual([
     "device/installation",
