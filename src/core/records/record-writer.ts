@@ -137,17 +137,22 @@ export function createRecordWriter({
 
   function queueDeletion(key: RecordKey): void {
     const view = records.getView(key.scope);
-    const isQueued = queue.store
+    const queuedDeletions = queue.store
       .getState()
-      .writes.some(
-        ({ method, recordId }) =>
-          method === "delete" && recordId === key.recordId,
+      .writes.filter((entry) => entry.method === "delete")
+      .filter(
+        (entry) =>
+          entry.scope === key.scope &&
+          entry.cachedServerUpdatedAt === undefined,
       );
-    if (isQueued) return;
+    if (queuedDeletions.some(({ recordId }) => recordId === key.recordId))
+      return;
+    // A queued deletion has hidden the changes pulled since, so the user has not seen those.
+    const { cursor } = queuedDeletions[0] ?? { cursor: getCursor() };
     records.appendWrite({
       ...createHeader(key),
       method: "delete",
-      cursor: getCursor(),
+      cursor,
     });
 
     const deletedIds = new Set(getRowIds(view));

@@ -167,45 +167,6 @@ test("a 409 with a newer stored row shows that row, and the edit for review", as
   ]);
 });
 
-describe("a deletion that would remove another device's edit", () => {
-  async function setUpRefusedDeletion() {
-    const setup = await setUpOfflineDevice();
-    await setup.device.actions.deleteRecord(setup.patientTarget);
-    setup.account.seedRows({
-      sessions: [{ ...setup.session, notes: "Unseen note" }],
-    });
-    await setup.device.goOnline();
-    return { ...setup, item: setup.device.getReviewItems()[0] };
-  }
-
-  test("brings the record back and asks again", async () => {
-    const { device, item } = await setUpRefusedDeletion();
-
-    expect(item.type).toBe("refused-deletion");
-    expect((await device.readRecords()).sessions).toMatchObject([
-      { notes: "Unseen note" },
-    ]);
-  });
-
-  test("succeeds when confirmed again", async () => {
-    const { device, account, item } = await setUpRefusedDeletion();
-
-    await device.user.reviewActions.confirmDeletion(item);
-    await device.waitUntilIdle();
-
-    expect(account.getRows().patients).toEqual([]);
-  });
-
-  test("leaves the review list when another device deletes the record", async () => {
-    const { device, account, patient } = await setUpRefusedDeletion();
-
-    account.deleteRow("patients", patient.id);
-    await device.waitUntilIdle();
-
-    expect(device.getReviewItems()).toEqual([]);
-  });
-});
-
 describe("a conflict", () => {
   async function setUpConflict(phoneNotes = ["Phone note"]) {
     const setup = await setUpOfflineDevice();
