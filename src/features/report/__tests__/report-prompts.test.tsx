@@ -1,6 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import {
+  advanceTime,
+  applyExternalChange,
+} from "../../../../dev/testing/advance-time";
 import { extractImageData } from "./build-test-report";
 import { renderReportApp } from "./render-report-app";
 
@@ -53,6 +56,19 @@ describe("with 2 of 3 images that cannot be downloaded", () => {
 
     expect(extractImageData(readEmailedHtml())).toHaveLength(3);
   });
+});
+
+test("a download that gets no response can be skipped", async () => {
+  const { server, services, pressButton, readEmailedHtml } =
+    await renderReportApp({ images: [{}], isOnline: false });
+  server.setFault({ type: "no-response", path: "/images" });
+  await applyExternalChange(() => services.networkStatus.setOnline(true));
+  await pressButton("Email report");
+  await advanceTime(5_000);
+
+  await pressButton("Continue without images");
+
+  expect(extractImageData(readEmailedHtml())).toEqual([]);
 });
 
 test("an image that cannot be resized on a full disk is reported", async () => {

@@ -12,18 +12,25 @@ import {
   calculateProgressFraction,
   type ReportProgress,
 } from "../generation/report-progress";
+import { useHasElapsed } from "../hooks/use-has-elapsed";
+
+/** On a weak signal each download can take minutes to fail. */
+const SKIP_OFFER_DELAY_MS = 5_000;
 
 interface ProgressSheetProps {
   readonly progress: ReportProgress;
+  readonly onSkipImages: () => void;
   readonly onCancel: () => void;
 }
 
 export function ProgressSheet({
   progress,
+  onSkipImages,
   onCancel,
 }: ProgressSheetProps): ReactNode {
   const { t } = useTranslation(["report", "common"]);
   const { colors } = useTheme();
+  const isSlow = useHasElapsed(SKIP_OFFER_DELAY_MS);
   const label =
     "total" in progress
       ? t(`progress.${progress.stage}`, progress)
@@ -43,6 +50,13 @@ export function ProgressSheet({
           fraction={calculateProgressFraction(progress)}
         />
       </View>
+      {isSlow && progress.stage === "downloading" && (
+        <Button
+          label={t("skipImages")}
+          variant="secondary"
+          onPress={onSkipImages}
+        />
+      )}
       <Button
         label={t("common:actions.cancel")}
         variant="secondary"

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/button";
@@ -23,6 +24,7 @@ export function PromptSheet({
   job,
   actions,
 }: PromptSheetProps): ReactNode {
+  const { t } = useTranslation();
   const { title, message, choices } = usePromptContent(prompt, job, actions);
 
   return (
@@ -36,6 +38,11 @@ export function PromptSheet({
             {...choice}
           />
         ))}
+        <Button
+          label={t("actions.cancel")}
+          variant="secondary"
+          onPress={actions.cancelReport}
+        />
       </View>
     </Sheet>
   );

@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 
+import { setSectionIncluded } from "../domain/report-options";
+import { useHasElapsed } from "../hooks/use-has-elapsed";
 import type { ReportActions, ReportState } from "../hooks/use-report-flow";
 import { ProgressSheet } from "./progress-sheet";
 import { PromptSheet } from "./prompt-sheet";
@@ -14,23 +16,26 @@ interface ReportSheetProps {
 
 /** Shows the progress of a report, and the questions that it raises. */
 export function ReportSheet({ state, actions }: ReportSheetProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const isOpen = useHasElapsed(OPEN_DELAY_MS);
+  const { job } = state;
 
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOpen(true), OPEN_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  function restartWithoutImages(): void {
+    actions.cancelReport();
+    actions.startReport({
+      ...job,
+      options: setSectionIncluded(job.options, "images", false),
+    });
+  }
 
   if (!isOpen || state.status === "opening") return null;
   if (state.status === "generating") {
     return (
       <ProgressSheet
         progress={state.progress}
+        onSkipImages={restartWithoutImages}
         onCancel={actions.cancelReport}
       />
     );
   }
-  return (
-    <PromptSheet prompt={state.prompt} job={state.job} actions={actions} />
-  );
+  return <PromptSheet prompt={state.prompt} job={job} actions={actions} />;
 }

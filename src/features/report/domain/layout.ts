@@ -99,12 +99,15 @@ export const LAYOUT_STYLES = css`
   .unbroken:has(.long-text) {
     page-break-inside: auto;
   }
-  /* Reserves room under a heading for the first lines of a long text. */
+  .section-heading {
+    page-break-after: avoid;
+  }
+  /* In a box that may break, reserves room under the heading for a table or the first lines of text. */
   .section-heading::after {
     content: "";
     display: block;
-    height: 60px;
-    margin-bottom: -60px;
+    height: 140px;
+    margin-bottom: -140px;
   }
   .section-title {
     margin-top: 20px;
@@ -142,10 +145,14 @@ export const LAYOUT_STYLES = css`
   .inline-item {
     display: inline-block;
     max-width: 100%;
-    padding-right: 10px;
+    padding-right: 5px;
+  }
+  .inline-item:has(+ .inline-item)::after {
+    content: ";";
   }
   .ruled {
     font-size: 10.5px;
+    line-height: 13px;
   }
   .ruled th,
   .ruled td {

@@ -83,7 +83,7 @@ export function usePromptContent(
         ),
         choices: prompt.hasImages
           ? [
-              buildRestartChoice(t("failure.skipImages"), optionsWithoutImages),
+              buildRestartChoice(t("skipImages"), optionsWithoutImages),
               retryChoice,
             ]
           : [retryChoice],

@@ -53,7 +53,6 @@ export function useReportFlow(): ReportFlow {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function openReport(job: ReportJob, draft: MailDraft): Promise<void> {
-    setState({ status: "opening", job });
     const status = await deliverReport(draft, job.channel, services);
     if (status === "opened") setState(null);
     else setState({ status: "prompting", prompt: { status, draft }, job });
@@ -64,6 +63,7 @@ export function useReportFlow(): ReportFlow {
       if (!signal.aborted) setState({ status: "generating", progress, job });
     }
 
+    // After the app was in the background, an unprompted composer could open above the app lock.
     let hasLeftApp = false;
     const unsubscribe = services.appLifecycle.subscribe(() => {
       hasLeftApp = true;
@@ -81,7 +81,7 @@ export function useReportFlow(): ReportFlow {
     if (result.status === "cancelled") {
       setState(null);
     } else if (result.status === "generated" && !hasLeftApp) {
-      // After an absence, the composer could open above the app lock and expose the report.
+      setState({ status: "opening", job });
       await openReport(job, result.draft);
     } else {
       setState({ status: "prompting", prompt: result, job });

@@ -26,6 +26,7 @@ export const report = {
     reading: "Reading the record",
     printing: "Laying out the pages",
   },
+  skipImages: "Continue without images",
   missingImages: {
     title_one: "{{count, number}} image is missing",
     title_other: "{{count, number}} images are missing",
@@ -52,7 +53,6 @@ export const report = {
       failed: "Couldn’t create the report",
       "timed-out": "The report took too long",
     },
-    skipImages: "Continue without images",
     withImages:
       "A report without images is quicker to create and needs less space on this device.",
     withoutImages:

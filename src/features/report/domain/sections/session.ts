@@ -76,7 +76,7 @@ export const SESSION_STYLES = css`
     padding-bottom: 1px;
   }
   .assessment > .field {
-    padding: 2px 0;
+    padding: 1.5px 0;
   }
   .assessment .ruled tbody tr:last-child > * {
     border: 0;
