@@ -29,6 +29,9 @@ async function openActivity(date: string) {
         buildRebalancingRecord({ patientId, sessionId: session.id, nrs: 5 }),
       ],
     },
+    // Drops the reads of the earlier launch that synced these rows.
+    prepareDevice: ({ keyValueStorage }) =>
+      keyValueStorage.readBatches.splice(0),
   });
   await app.user.press(screen.getByRole("tab", { name: "Activity" }));
   return { ...app, patientId };

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     columnGap: spacing.lg,
-    marginVertical: -spacing.md,
+    marginVertical: -spacing.sm,
   },
 });

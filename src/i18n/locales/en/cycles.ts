@@ -1,8 +1,8 @@
 export const cycles = {
   status: { open: "Open", closed: "Closed" },
   start: { open: "Since {{date}}", closed: "From {{date}}" },
-  sessionCount_one: "{{count, number}} session",
-  sessionCount_other: "{{count, number}} sessions",
+  sessionCount_one: "{{count, number}}\u00a0session",
+  sessionCount_other: "{{count, number}}\u00a0sessions",
   section: {
     title: "Cycles",
     add: "Cycle",
@@ -24,8 +24,8 @@ export const cycles = {
     painPre: "Pain {{value, number}} before",
     painPost: "Pain {{value, number}} after",
     noPain: "Pain not recorded",
-    imageCount_one: "{{count, number}} image",
-    imageCount_other: "{{count, number}} images",
+    imageCount_one: "{{count, number}}\u00a0image",
+    imageCount_other: "{{count, number}}\u00a0images",
   },
   form: {
     createTitle: "New cycle",
