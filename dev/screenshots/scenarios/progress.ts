@@ -25,7 +25,7 @@ function buildLongTermSession(index: number): SessionMeasurements {
 scenario("seven sessions", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
   await openNewestCycle(page, "Marchetti");
-  await captureScreen("pain");
+  await captureScreen("pain", { fullHeight: true });
   await page.getByRole("radio", { name: "Rebalancing" }).click();
   await captureScreen("rebalancing");
   await page.getByRole("radio", { name: "Angle" }).click();

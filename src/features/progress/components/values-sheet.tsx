@@ -6,6 +6,7 @@ import { ListCard } from "../../../components/list-card";
 import { rowStyles } from "../../../components/row-styles";
 import { Sheet } from "../../../components/sheet";
 import { Text } from "../../../components/text";
+import { useLayout } from "../../../theme/use-layout";
 import {
   getRecordedIndexes,
   type ProgressSeries,
@@ -20,6 +21,7 @@ interface ValuesSheetProps {
 /** The chart as text, newest session first. */
 export function ValuesSheet({ series, onClose }: ValuesSheetProps): ReactNode {
   const { t } = useTranslation("progress");
+  const { isNarrow } = useLayout();
   const { describeSession, describeValues } = useProgressFormatter();
 
   return (
@@ -29,7 +31,11 @@ export function ValuesSheet({ series, onClose }: ValuesSheetProps): ReactNode {
         {getRecordedIndexes(series)
           .reverse()
           .map((index) => (
-            <View key={index} accessible style={[rowStyles.row, styles.row]}>
+            <View
+              key={index}
+              accessible
+              style={[rowStyles.row, isNarrow ? styles.stacked : styles.spread]}
+            >
               <Text variant="caption" color="textSecondary">
                 {describeSession(series, index)}
               </Text>
@@ -42,5 +48,6 @@ export function ValuesSheet({ series, onClose }: ValuesSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: "wrap", justifyContent: "space-between", rowGap: 0 },
+  spread: { flexWrap: "wrap", justifyContent: "space-between", rowGap: 0 },
+  stacked: { flexDirection: "column", alignItems: "stretch", rowGap: 0 },
 });

@@ -26,7 +26,7 @@ export type ProgressMetric = Metric | "cobb" | "gibbosity";
 type ScoliosisField = "cobbDeg" | "secondCobbDeg" | "gibbosityMm";
 export type LineName = Phase | ScoliosisField;
 
-export interface ProgressLine {
+interface ProgressLine {
   readonly name: LineName;
   /** One value per session. Null is a gap. */
   readonly values: readonly (number | null)[];

@@ -71,6 +71,6 @@ export function AngleCard({ target }: AngleCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", alignItems: "center" },
   joint: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { Icon } from "../../../components/icon";
 import { Text } from "../../../components/text";
 import { tones } from "../../../theme/colors";
 import { spacing, type TextVariant, typography } from "../../../theme/tokens";
+import { useLayout } from "../../../theme/use-layout";
 import type { MetricComparison } from "../domain/compare-phases";
 import { useComparisonFormatter } from "../hooks/use-comparison-formatter";
 import { getOutcomeAppearance } from "./outcome-appearance";
@@ -19,6 +20,7 @@ export function ChangeFigure({
   comparison,
   variant,
 }: ChangeFigureProps): ReactNode {
+  const { fontScale } = useLayout();
   const { formatChange } = useComparisonFormatter();
   const { tone, icon } = getOutcomeAppearance(comparison.outcome);
   const color = tones[tone].foreground;
@@ -26,7 +28,11 @@ export function ChangeFigure({
   return (
     <View style={styles.figure}>
       {icon && (
-        <Icon icon={icon} color={color} size={typography[variant].fontSize} />
+        <Icon
+          icon={icon}
+          color={color}
+          size={typography[variant].fontSize * fontScale}
+        />
       )}
       <Text variant={variant} color={color}>
         {formatChange(comparison)}

@@ -15,7 +15,7 @@ import { useComparisonFormatter } from "../hooks/use-comparison-formatter";
 
 // Fixed columns give every bar the same length. They fit "Post" and "179.5°" at the default text size.
 const PHASE_COLUMN_WIDTH = 36;
-const VALUE_COLUMN_WIDTH = 64;
+const VALUE_COLUMN_WIDTH = 68;
 
 interface ComparisonBarProps {
   readonly comparison: MetricComparison;

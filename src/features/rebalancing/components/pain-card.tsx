@@ -9,6 +9,7 @@ import { TextButton } from "../../../components/text-button";
 import { useRecordActions } from "../../../core/records/record-hooks";
 import { MISSING_VALUE } from "../../../i18n/formatter";
 import { sizes, spacing } from "../../../theme/tokens";
+import { useLayout } from "../../../theme/use-layout";
 import { useTheme } from "../../../theme/use-theme";
 import { MAX_NRS } from "../domain/compare-phases";
 import type { PhaseTarget } from "../domain/session-phases";
@@ -26,6 +27,7 @@ interface PainCardProps {
 export function PainCard({ target }: PainCardProps): ReactNode {
   const { t } = useTranslation("rebalancing");
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const { updateRecord } = useRecordActions();
   const reference = useReferencePhases(target, "pain");
   const savedScore = useSessionPhases(
@@ -44,7 +46,11 @@ export function PainCard({ target }: PainCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" variant="section" style={styles.title}>
+        <Text
+          role="heading"
+          variant="section"
+          style={isCompact ? styles.fullWidthTitle : styles.title}
+        >
           {t("metrics.pain")}
         </Text>
         {score !== null && (
@@ -112,10 +118,14 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     gap: spacing.sm,
   },
   title: { flex: 1 },
+  // Enlarged text would otherwise wrap when Clear appears, and move the slider during a drag.
+  fullWidthTitle: { width: "100%" },
   score: { flexDirection: "row", alignItems: "baseline", gap: spacing.xs },
   scale: {
     marginTop: -spacing.sm,

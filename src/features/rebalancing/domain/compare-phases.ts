@@ -15,7 +15,7 @@ export const METRICS = ["tests", "pain", "angle"] as const;
 export type Metric = (typeof METRICS)[number];
 
 export const POSTURE_CHANGES = ["corrected", "remaining", "new"] as const;
-export type PostureChange = (typeof POSTURE_CHANGES)[number];
+type PostureChange = (typeof POSTURE_CHANGES)[number];
 
 /** The last three outcomes have no percentage. */
 export type Outcome =
