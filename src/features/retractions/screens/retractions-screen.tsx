@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { SegmentedControl } from "../../../components/segmented-control";
 import type { StackScreenProps } from "../../../navigation/route-params";
+import { useLayout } from "../../../theme/use-layout";
 import { AssessmentScreen } from "../../sessions/components/assessment-screen";
 import { SessionGate } from "../../sessions/components/session-gate";
 import { ExamTable } from "../components/exam-table";
-import { FindingsFooter } from "../components/findings-footer";
+import { FindingsBar } from "../components/findings-bar";
 import { TABLE_IDS, type TableId } from "../domain/exam-tables";
 import { countTableFindings } from "../domain/findings";
 
@@ -14,6 +15,8 @@ export function RetractionsScreen({
   route,
 }: StackScreenProps<"Retractions">): ReactNode {
   const { t } = useTranslation("retractions");
+  // With enlarged text, a fixed footer would leave too little room for the table.
+  const { isCompact } = useLayout();
   const [tableId, setTableId] = useState<TableId>("sixAreas");
 
   return (
@@ -34,8 +37,11 @@ export function RetractionsScreen({
               onChange={setTableId}
             />
           }
-          footer={<FindingsFooter records={records} tableId={tableId} />}
+          footer={
+            !isCompact && <FindingsBar records={records} tableId={tableId} />
+          }
         >
+          {isCompact && <FindingsBar records={records} tableId={tableId} />}
           <ExamTable session={records.session} tableId={tableId} />
         </AssessmentScreen>
       )}

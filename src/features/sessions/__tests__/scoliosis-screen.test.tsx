@@ -120,6 +120,6 @@ test("an earlier measurement is a hint, never a value", async () => {
 
   await renderScoliosis({}, { earlierSessions: [earlierSession] });
 
-  expect(screen.getByText("26° on 19 Dec 2026")).toBeVisible();
+  expect(screen.getByText("Last: 26°, 19 Dec 2026")).toBeVisible();
   expect(screen.getByLabelText("Cobb angle")).toHaveDisplayValue("");
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { buildConflict } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
 import { renderSession } from "./render-session";
 
@@ -78,6 +79,20 @@ test("a session that another device deletes says so", async () => {
   await waitUntilSynced();
 
   expect(screen.getByText("This session was deleted")).toBeVisible();
+});
+
+test("a session with a conflict links to the review list", async () => {
+  const { account, session, waitUntilSynced } = await renderSession();
+  const conflict = buildConflict({
+    collection: "sessions",
+    recordId: session.id,
+    patientId: session.patientId,
+  });
+
+  await applyExternalChange(() => account.seedRows({ conflicts: [conflict] }));
+  await waitUntilSynced();
+
+  expect(screen.getByRole("button", { name: "Review" })).toBeVisible();
 });
 
 test("records that could not be read load after Retry", async () => {

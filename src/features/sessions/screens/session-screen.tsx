@@ -3,9 +3,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components/icon-button";
+import { useNeedsReview } from "../../../core/review/review-hooks";
 import type { StackScreenProps } from "../../../navigation/route-params";
 import { ImageSection } from "../../images/components/image-section";
 import { PrecautionsBanner } from "../../patients/components/precautions-banner";
+import { ReviewAnnouncement } from "../../review/components/review-announcement";
 import { AssessmentScreen } from "../components/assessment-screen";
 import { SessionColumns } from "../components/session-columns";
 import { SessionGate } from "../components/session-gate";
@@ -21,6 +23,7 @@ function SessionOverview({ records }: SessionOverviewProps): ReactNode {
   const { t } = useTranslation(["sessions", "common"]);
   const [menuStep, setMenuStep] = useState<MenuStep>("closed");
   const { patient, sessions, session } = records;
+  const needsReview = useNeedsReview(session.id);
   const title = t("numberedTitle", {
     number: getSessionNumber(sessions, session),
   });
@@ -40,6 +43,7 @@ function SessionOverview({ records }: SessionOverviewProps): ReactNode {
         }
       >
         <PrecautionsBanner precautions={patient.precautions} />
+        {needsReview && <ReviewAnnouncement />}
         <SessionColumns records={records} />
         <ImageSection records={records} sessionId={session.id} />
       </AssessmentScreen>

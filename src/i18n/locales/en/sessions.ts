@@ -42,7 +42,7 @@ export const sessions = {
     },
     sideHint: "The patient’s side that the curve bulges toward.",
     doubleSideHint: "The patient’s side that the first curve bulges toward.",
-    lastValue: "{{value}} on {{date}}",
+    lastValue: "Last: {{value}}, {{date}}",
     notesPlaceholder: "X-ray date, brace, Risser sign",
     curveTypes: {
       thoracic: "Thoracic",

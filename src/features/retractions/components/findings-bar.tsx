@@ -14,17 +14,14 @@ import { formatFinding, getFindings } from "../domain/findings";
 
 const SUMMARY_LINE_COUNT = 2;
 
-interface FindingsFooterProps {
+interface FindingsBarProps {
   readonly records: SessionRecords;
   /** The visible table. Its findings come first, so that a truncated summary still follows each tap. */
   readonly tableId: TableId;
 }
 
-/** With enlarged text it shows the count alone, and leaves the screen to the table. */
-export function FindingsFooter({
-  records,
-  tableId,
-}: FindingsFooterProps): ReactNode {
+/** The count, "Same as last" and, unless the text is enlarged, the summary. */
+export function FindingsBar({ records, tableId }: FindingsBarProps): ReactNode {
   const { t } = useTranslation("retractions");
   const { isCompact } = useLayout();
   const copyAction = useCopyLastMarks(records, "retractionCells");
