@@ -61,6 +61,16 @@ test("the banner of an archived patient unarchives them", async () => {
   expect(screen.getByRole("radio", { name: "All 1" })).toBeOnTheScreen();
 });
 
+test("Customise report opens from the detail", async () => {
+  const { user } = await openPatientDetail();
+
+  await user.press(getButton(/Customise report/));
+
+  expect(
+    screen.getByRole("heading", { name: "Customise report" }),
+  ).toBeOnTheScreen();
+});
+
 test("history typed just before going back survives a restart", async () => {
   const { user, restartApp } = await openPatientDetail();
   await user.press(getButton(/Medical history/));

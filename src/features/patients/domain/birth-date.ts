@@ -9,7 +9,7 @@ const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const MASKED_DATE_PATTERN = /^\d{1,2}\/\d{1,2}\/\d{4}$/;
 const SEPARATOR_PATTERN = /\s*[/.,-]\s*|\s+/g;
 
-export type BirthDateResult =
+type BirthDateResult =
   | { readonly status: "valid"; readonly date: string | null }
   | { readonly status: "incomplete" | "nonexistent" | "future" | "tooEarly" };
 

@@ -13,7 +13,7 @@ export type PatientsByFilter = Readonly<
   Record<PatientFilter, readonly PatientIndexEntry[]>
 >;
 
-export interface SearchEntry {
+interface SearchEntry {
   readonly patient: PatientIndexEntry;
   readonly nameKey: string;
 }

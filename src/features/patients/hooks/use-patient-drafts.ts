@@ -4,7 +4,7 @@ import type { Patient } from "../../../core/records/record-types";
 import type { SaveResult } from "../../../core/storage/persisted-store";
 import type { PatientCardInput } from "../domain/patient-form";
 
-export interface PatientDraft {
+interface PatientDraft {
   readonly patientId: string;
   /** The record as the card first showed it. Null for a new patient. */
   readonly loadedPatient: Patient | null;
