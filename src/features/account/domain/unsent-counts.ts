@@ -1,7 +1,12 @@
 import type { QueueState } from "../../../core/queue/queue-storage";
 import type { ReviewItem } from "../../../core/review/review-items";
 
-const UNSENT_COUNT_KEYS = ["editCount", "imageCount", "refusalCount"] as const;
+const UNSENT_COUNT_KEYS = [
+  "editCount",
+  "imageCount",
+  "refusalCount",
+  "draftCount",
+] as const;
 
 type UnsentCountKey = (typeof UNSENT_COUNT_KEYS)[number];
 
@@ -11,11 +16,13 @@ export type UnsentCounts = Readonly<Record<UnsentCountKey, number>>;
 export function countUnsentEntries(
   queue: QueueState,
   reviewItems: readonly ReviewItem[],
+  draftCount: number,
 ): UnsentCounts {
   return {
     editCount: queue.writes.length,
     imageCount: queue.uploads.length,
     refusalCount: reviewItems.filter(({ type }) => type !== "conflict").length,
+    draftCount,
   };
 }
 

@@ -6,7 +6,7 @@ import { BodyFigure } from "../../../components/body-figure";
 import { Logo } from "../../../components/logo";
 import { Text } from "../../../components/text";
 import { createThemedStyles } from "../../../theme/create-themed-styles";
-import { spacing } from "../../../theme/tokens";
+import { BAR_MAX_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
 
 const GEOMETRIES = {
@@ -42,7 +42,12 @@ export function BrandHero({ style }: BrandHeroProps): ReactNode {
           </View>
         )}
         <Logo size={logoSize} />
-        <Text variant="display" color="onEmphasis" style={styles.name}>
+        <Text
+          variant="display"
+          color="onEmphasis"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.name}
+        >
           {t("common:appName")}
         </Text>
         {!isCompact && (

@@ -19,7 +19,7 @@ export function AppLockOffer(): ReactNode {
 
   if (setting !== "unset") return null;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isCompact && styles.reducedPadding]}>
       {!isCompact && <IconTile icon={ShieldCheck} />}
       <RowText title={t("offer.title")} subtitle={t("offer.message")}>
         <View style={styles.actions}>
@@ -40,8 +40,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "flex-start",
     gap: spacing.md,
-    paddingBottom: spacing.xs,
   },
+  // The actions' touch targets are taller than their text.
+  reducedPadding: { paddingBottom: spacing.xs },
   actions: {
     maxWidth: "100%",
     flexDirection: "row",

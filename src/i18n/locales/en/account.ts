@@ -30,6 +30,8 @@ export const account = {
     editCount_other: "{{count, number}} unsent edits",
     imageCount_one: "{{count, number}} unsent image",
     imageCount_other: "{{count, number}} unsent images",
+    draftCount_one: "{{count, number}} unsaved patient card",
+    draftCount_other: "{{count, number}} unsaved patient cards",
     refusalCount_one: "{{count, number}} change to review",
     refusalCount_other: "{{count, number}} changes to review",
   },

@@ -35,7 +35,7 @@ export const privacy = {
   },
   export: {
     title: "Export my data",
-    summary: "All records and images in one file",
+    summary: "All records and images",
     message:
       "One ZIP file, with no password. It holds health data, so choose where it goes with care.",
     contents: {

@@ -7,20 +7,22 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../../components/banner";
 import { Button } from "../../../components/button";
+import { Sheet } from "../../../components/sheet";
 import { Text } from "../../../components/text";
 import { useAnnouncement } from "../../../components/use-announcement";
 import { useSyncStatus } from "../../../core/sync/sync-hooks";
 import { UnsentBadges } from "../../account/components/unsent-badges";
 import { useDataExport } from "../hooks/use-data-export";
+import { ExportContents } from "./export-contents";
 
-interface ExportControlsProps {
-  readonly onShared: () => void;
+interface ExportSheetProps {
+  readonly onClose: () => void;
 }
 
-export function ExportControls({ onShared }: ExportControlsProps): ReactNode {
+export function ExportSheet({ onClose }: ExportSheetProps): ReactNode {
   const { t } = useTranslation(["privacy", "common"]);
   const { isOnline } = useSyncStatus();
-  const { state, startExport, shareExport } = useDataExport(onShared);
+  const { state, startExport, shareExport } = useDataExport(onClose);
   const { status } = state;
   const isRunning = status === "syncing" || status === "downloading";
   const statusText =
@@ -31,7 +33,9 @@ export function ExportControls({ onShared }: ExportControlsProps): ReactNode {
   useAnnouncement(statusText);
 
   return (
-    <>
+    <Sheet title={t("export.title")} onClose={onClose}>
+      <Text color="textSecondary">{t("export.message")}</Text>
+      {(status === "idle" || isRunning) && <ExportContents />}
       {status === "idle" && !isOnline && (
         <Banner tone="warning" icon={CloudOff} message={t("export.offline")} />
       )}
@@ -62,6 +66,6 @@ export function ExportControls({ onShared }: ExportControlsProps): ReactNode {
           onPress={startExport}
         />
       )}
-    </>
+    </Sheet>
   );
 }
