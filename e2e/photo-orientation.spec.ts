@@ -3,8 +3,7 @@ import sharp from "sharp";
 
 import { test } from "../dev/playwright/fixtures";
 import { launchWithImages } from "../dev/playwright/open-images";
-import { getApiBaseUrl } from "../dev/playwright/preview-url";
-import type { SyncPage } from "../src/core/api/generated";
+import { createImageClient } from "../dev/playwright/server-images";
 
 const LETTER_R = ["###.", "#..#", "#..#", "###.", "#.#.", "#..#"];
 const CELL_SIZE_PX = 80;
@@ -75,7 +74,6 @@ async function decodePhoto(jpeg: Buffer) {
 
 test("a letter R in each EXIF orientation reaches the server upright and without metadata", async ({
   page,
-  request,
 }) => {
   const photos = await Promise.all(
     STORED_CELLS.map((rows, index) => encodePhoto(rows, index + 1)),
@@ -88,20 +86,11 @@ test("a letter R in each EXIF orientation reaches the server upright and without
     })),
   );
 
-  const { token } = await launchWithImages(page, photos);
+  const client = createImageClient(await launchWithImages(page, photos));
 
-  function fetchPath(path: string) {
-    const headers = { Authorization: `Bearer ${token}` };
-    return request.get(getApiBaseUrl() + path, { headers });
-  }
-  async function fetchImageRows() {
-    const syncPage: SyncPage = await (await fetchPath("/sync")).json();
-    return syncPage.changes.images;
-  }
-  await expect.poll(fetchImageRows).toHaveLength(8);
-  for (const { id } of await fetchImageRows()) {
-    const response = await fetchPath(`/images/${id}`);
-    expect(await decodePhoto(await response.body())).toEqual({
+  await expect.poll(client.fetchIds).toHaveLength(8);
+  for (const id of await client.fetchIds()) {
+    expect(await decodePhoto(await client.fetchJpeg(id))).toEqual({
       rows: LETTER_R,
       hasMetadata: false,
       hasPosition: false,

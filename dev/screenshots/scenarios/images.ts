@@ -5,10 +5,11 @@ import { disableCondition, enableCondition } from "../../playwright/conditions";
 import { createPhoto, pickImages } from "../../playwright/image-picker";
 import { openNewestCycle } from "../../playwright/open-cycle";
 import {
-  addImages,
   getButton,
   getThumbnails,
+  launchWithImages,
 } from "../../playwright/open-images";
+import { createImageClient } from "../../playwright/server-images";
 import { scenario } from "../scenario";
 
 async function openImageSection(page: Page, lastName: string): Promise<void> {
@@ -60,8 +61,7 @@ scenario("cycle grid", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
   await openNewestCycle(page, "Marchetti");
   await waitForDownloads(page);
-  await getThumbnails(page).last().scrollIntoViewIfNeeded();
-  await captureScreen("cycle-grid");
+  await captureScreen("cycle-grid", { fullHeight: true });
 });
 
 scenario("downloads", async ({ page, launchSignedIn, captureScreen }) => {
@@ -133,4 +133,40 @@ scenario("photo field", async ({ page, launchSignedIn, captureScreen }) => {
   await pickImages(getButton(page, "Take photo"), [await createPhoto("front")]);
   await expect(getButton(page, "Remove photo")).toBeVisible();
   await captureScreen("photo-field");
+});
+
+scenario(
+  "withdrawn consent",
+  async ({ page, launchSignedIn, captureScreen }) => {
+    await launchSignedIn("demo");
+    await openImageSection(page, "Rinaldi");
+    await expect(
+      page.getByText("Consent to photos was withdrawn"),
+    ).toBeVisible();
+    await captureScreen("consent-withdrawn", { fullHeight: true });
+  },
+);
+
+scenario("deleted elsewhere", async ({ page, captureScreen }) => {
+  const photo = await createPhoto("front");
+  const client = createImageClient(
+    await launchWithImages(page, [photo, photo]),
+  );
+  await expect.poll(client.fetchIds).toHaveLength(2);
+  const [firstId = "", secondId = ""] = await client.fetchIds();
+  await page.getByRole("button", { name: "See all" }).click();
+  await getButton(page, "Before and after").click();
+  await client.deleteImage(firstId);
+  await expect(page.getByText("Two images are needed")).toBeVisible();
+  await captureScreen("before-after-empty");
+
+  await getButton(page, "Go back").click();
+  await getThumbnails(page).click();
+  await client.deleteImage(secondId);
+  await expect(page.getByText("This image was deleted")).toBeVisible();
+  await captureScreen("viewer-deleted");
+
+  await getButton(page, "Go back").click();
+  await expect(page.getByText("No images yet")).toBeVisible();
+  await captureScreen("gallery-empty");
 });

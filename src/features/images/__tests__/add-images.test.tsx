@@ -131,7 +131,7 @@ test("a full disk is reported and leaves no file", async () => {
 
 test("a failure is still reported after the user has left the screen", async () => {
   const { user, services } = await renderSession();
-  let resolveSelection = (_images: ["corrupt"]) => {};
+  let resolveSelection: (images: ["corrupt"]) => void;
   services.imagePicker.enqueueSelection(
     new Promise((resolve) => (resolveSelection = resolve)),
   );

@@ -10,7 +10,6 @@ import {
   patient,
   patientId,
   pressButtons,
-  queryThumbnails,
   renderSession,
   renderWithPatient,
 } from "./render-images";

@@ -83,7 +83,7 @@ export function ImageThumbnail({
       )}
       {tags !== "" && !isCompact && (
         <View style={styles.tags}>
-          <Text variant="footnote" color="onPhoto" numberOfLines={1}>
+          <Text variant="footnote" color="onPhoto" numberOfLines={2}>
             {tags}
           </Text>
         </View>

@@ -14,6 +14,7 @@ import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
 import type { PatientImage } from "../../../core/records/record-types";
 import { sizes, spacing } from "../../../theme/tokens";
+import { useLayout } from "../../../theme/use-layout";
 import { TagsSheet } from "./tags-sheet";
 
 interface ToolButtonProps {
@@ -24,8 +25,14 @@ interface ToolButtonProps {
 }
 
 function ToolButton({ icon, label, ...props }: ToolButtonProps): ReactNode {
+  const minWidth = useLayout().isCompact ? "50%" : "25%";
+
   return (
-    <Touchable {...props} aria-label={label} style={styles.button}>
+    <Touchable
+      {...props}
+      aria-label={label}
+      style={[styles.button, { minWidth }]}
+    >
       <Icon icon={icon} color="photoAccent" size={sizes.iconLarge} />
       <Text variant="label" color="onPhoto" align="center">
         {label}
@@ -92,7 +99,6 @@ const styles = StyleSheet.create({
   },
   button: {
     flexGrow: 1,
-    minWidth: "25%",
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -8,11 +8,12 @@ import { createThemedStyles } from "../../../theme/create-themed-styles";
 import { spacing } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/use-theme";
 import { HANDLE_SIZE } from "../domain/handle-layout";
-import { type ImageFrame, projectPoint } from "../domain/image-frame";
+import type { ImageFrame } from "../domain/image-frame";
 import { OutlinedPath } from "./outlined-path";
 
 const RADIUS = 48;
 const DIAMETER = 2 * RADIUS;
+const CORNER_CLEARANCE = DIAMETER + HANDLE_SIZE + spacing.lg;
 const RIM_WIDTH = 4;
 const MAGNIFICATION = 4;
 const VIEW_BOX = `${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`;
@@ -23,15 +24,22 @@ interface LoupeProps {
   readonly frame: ImageFrame;
   /** In image pixels. */
   readonly point: ImagePoint;
+  /** In screen points. */
+  readonly handleCenter: ImagePoint;
 }
 
-/** Magnifies the image around `point`, in a top corner that is clear of it. */
-export function Loupe({ uri, frame, point }: LoupeProps): ReactNode {
+/** Magnifies the image around `point`, in a top corner that is clear of it and of the finger. */
+export function Loupe({
+  uri,
+  frame,
+  point,
+  handleCenter,
+}: LoupeProps): ReactNode {
   const { t } = useTranslation("measurement");
   const styles = useStyles();
   const { colors } = useTheme();
-  const { x, y } = projectPoint(point, frame);
-  const isNearLeftCorner = Math.max(x, y) < DIAMETER + HANDLE_SIZE;
+  const { x, y } = handleCenter;
+  const isNearLeftCorner = Math.max(x, y) < CORNER_CLEARANCE;
   const scale = frame.scale * MAGNIFICATION;
   const imageLayout = {
     width: frame.width * MAGNIFICATION,

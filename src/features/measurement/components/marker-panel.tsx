@@ -28,7 +28,13 @@ export function MarkerPanel({ editor }: MarkerPanelProps): ReactNode {
   return (
     <>
       <View style={styles.row}>
-        <View style={isCompact ? styles.stackedReading : styles.reading}>
+        <View
+          style={
+            isCompact && tool === "angle"
+              ? styles.stackedReading
+              : styles.reading
+          }
+        >
           {tool === "angle" ? (
             <Text
               role="status"

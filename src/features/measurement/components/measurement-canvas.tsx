@@ -43,6 +43,7 @@ export function MeasurementCanvas({
     const point = projectPoint(markers[id], frame);
     return { id, point, center: addPoints(point, handleOffset) };
   });
+  const selectedHandle = handles.find(({ id }) => id === editor.selectedId);
 
   return (
     <View onLayout={handleLayout} style={styles.canvas}>
@@ -57,11 +58,12 @@ export function MeasurementCanvas({
           ))}
         </AnnotationOverlay>
         {!editor.hasStarted && !editor.isMeasured && <AngleHint />}
-        {editor.hasStarted && file.status === "ready" && (
+        {editor.hasStarted && selectedHandle && file.status === "ready" && (
           <Loupe
             uri={file.uri}
             frame={frame}
-            point={markers[editor.selectedId]}
+            point={markers[selectedHandle.id]}
+            handleCenter={selectedHandle.center}
           />
         )}
         {handles.map(({ id, center }) => (

@@ -21,7 +21,7 @@ export const TOOL_FIELDS = {
   angle: "anglePoints",
   plumbLine: "plumbLineX",
 } as const;
-export type Annotations = Pick<PatientImage, (typeof TOOL_FIELDS)[Tool]>;
+type Annotations = Pick<PatientImage, (typeof TOOL_FIELDS)[Tool]>;
 
 /** A plumb line that was never moved hangs in the middle. */
 export function getPlumbLineX({ plumbLineX, width }: PatientImage): number {

@@ -88,7 +88,7 @@ function Measurement({
     </>
   );
 
-  // With enlarged text, fixed bars would leave no room for the photo, so the controls scroll.
+  // With enlarged text, a fixed footer would leave no room for the photo, so the controls scroll.
   return (
     <Screen
       title={t("title")}
@@ -97,7 +97,7 @@ function Measurement({
         formatDate(image.date),
       ])}
       headerAction={HEADER_ACTION}
-      accessory={!isCompact && toolbar}
+      accessory={toolbar}
       footer={!isCompact && controls}
     >
       <MeasurementCanvas editor={editor} file={file} hasGrid={hasGrid} />
@@ -107,7 +107,6 @@ function Measurement({
           contentContainerStyle={[contentPadding, styles.panelContent]}
         >
           {controls}
-          {toolbar}
         </ScrollView>
       )}
     </Screen>
@@ -138,7 +137,12 @@ export function MeasurementScreen({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  toolbar: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  toolbar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
   tools: { flexGrow: 1, minWidth: "65%" },
   panel: { flex: 1, backgroundColor: colors.surface },
   panelContent: { gap: spacing.sm },

@@ -1,0 +1,31 @@
+import axios from "axios";
+
+import type { SyncPage } from "../../src/core/api/generated";
+import type { Account } from "./accounts";
+import { getApiBaseUrl } from "./preview-url";
+
+interface ImageClient {
+  readonly fetchIds: () => Promise<string[]>;
+  readonly fetchJpeg: (id: string) => Promise<Buffer>;
+  readonly deleteImage: (id: string) => Promise<unknown>;
+}
+
+/** Reaches the account's images on the server, as another device would. */
+export function createImageClient({ token }: Account): ImageClient {
+  const headers = { Authorization: `Bearer ${token}` };
+  const client = axios.create({ baseURL: getApiBaseUrl(), headers });
+
+  return {
+    async fetchIds() {
+      const { data } = await client.get<SyncPage>("/sync");
+      return data.changes.images.map(({ id }) => id);
+    },
+    async fetchJpeg(id) {
+      const { data } = await client.get<Buffer>(`/images/${id}`, {
+        responseType: "arraybuffer",
+      });
+      return data;
+    },
+    deleteImage: (id) => client.delete(`/images/${id}`),
+  };
+}
