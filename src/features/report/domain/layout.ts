@@ -87,8 +87,8 @@ export function renderNameList(
   category: string | null,
 ): Block {
   if (names.length === 0) return null;
-  const suffix = category && html`<small>(${category})</small>`;
-  return html`<span class="inline-item">${names.join(", ")} ${suffix}</span>`;
+  const suffix = category && html` <small>(${category})</small>`;
+  return html`<span class="inline-item">${names.join(", ")}${suffix}</span>`;
 }
 
 export const LAYOUT_STYLES = css`

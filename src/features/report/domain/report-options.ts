@@ -10,7 +10,7 @@ export const REPORT_SECTIONS = [
   "charts",
   "images",
 ] as const;
-export type ReportSection = (typeof REPORT_SECTIONS)[number];
+type ReportSection = (typeof REPORT_SECTIONS)[number];
 
 export interface ReportOptions {
   readonly sections: Readonly<Record<ReportSection, boolean>>;

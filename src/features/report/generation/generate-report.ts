@@ -93,7 +93,7 @@ export async function generateReport(
       context,
     );
   } catch {
-    // The device's storage failed. The prompt for this status offers a retry.
-    return { status: "failed", hasImages: false };
+    // The device's storage or memory failed. The prompt for this status offers a retry.
+    return { status: "failed", hasImages: options.sections.images };
   }
 }
