@@ -83,8 +83,10 @@ export async function applyVariant(
   variant: Variant,
 ): Promise<void> {
   const { viewport, colorScheme, insets } = variant;
-  await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  // Chromium drops the change event if a render reads the media query before the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize(viewport);
   await cdpSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.evaluate(({ textScalePercent, locale }) => {
     // This scales font sizes and line heights as a phone does, but ignores `maxFontSizeMultiplier`.
