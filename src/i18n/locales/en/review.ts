@@ -88,7 +88,12 @@ export const review = {
     save_one: "Keep this version",
     save_other: "Keep these versions",
   },
-  actions: { correct: "Correct it", retry: "Send again", discard: "Discard" },
+  actions: {
+    correct: "Correct it",
+    retry: "Send again",
+    shareImage: "Save or share image",
+    discard: "Discard",
+  },
   discard: {
     "refused-edit": {
       title: "Discard this change?",
@@ -116,6 +121,7 @@ export const review = {
     deleted: "The record was deleted.",
     resolved: "Your choice was saved.",
     failed: "That couldn’t be saved on this device.",
+    shareFailed: "Couldn’t share the image. It’s still on this device.",
   },
   sync: {
     title: "Sync status",
