@@ -10,10 +10,13 @@ export function createI18n(language: LanguageCode): i18n {
   // With bundled resources, `init` finishes before it returns.
   void instance.init({
     lng: language,
-    fallbackLng: LANGUAGES[0].code,
+    // The type of `LANGUAGES` requires every key in every language.
+    fallbackLng: false,
     defaultNS: "common",
     resources: Object.fromEntries(
-      LANGUAGES.map(({ code, resources }) => [code, resources]),
+      LANGUAGES.filter(({ code }) => code === language).map(
+        ({ code, loadResources }) => [code, loadResources()],
+      ),
     ),
     initAsync: false,
     // React Native renders plain text. HTML builders escape the translated string.

@@ -1,4 +1,8 @@
 import { en } from "./locales/en";
+import { es } from "./locales/es";
+import { fr } from "./locales/fr";
+import { it } from "./locales/it";
+import { ptBR } from "./locales/pt-BR";
 
 /** The keys of `Source`, with any text as their values. */
 type Translation<Source> = {
@@ -12,7 +16,8 @@ interface LanguageDefinition {
   readonly nativeName: string;
   /** Formats dates and numbers when the device lists no region for this language. */
   readonly defaultLocaleTag: string;
-  readonly resources: Translation<typeof en>;
+  /** Metro's inline requires evaluate a language's modules on the first call. */
+  readonly loadResources: () => Translation<typeof en>;
 }
 
 /** The first entry is the fallback. A new language needs one directory in `locales/` and one entry. */
@@ -21,7 +26,31 @@ export const LANGUAGES = [
     code: "en",
     nativeName: "English",
     defaultLocaleTag: "en-GB",
-    resources: en,
+    loadResources: () => en,
+  },
+  {
+    code: "es",
+    nativeName: "Español",
+    defaultLocaleTag: "es-ES",
+    loadResources: () => es,
+  },
+  {
+    code: "fr",
+    nativeName: "Français",
+    defaultLocaleTag: "fr-FR",
+    loadResources: () => fr,
+  },
+  {
+    code: "it",
+    nativeName: "Italiano",
+    defaultLocaleTag: "it-IT",
+    loadResources: () => it,
+  },
+  {
+    code: "pt-BR",
+    nativeName: "Português (Brasil)",
+    defaultLocaleTag: "pt-BR",
+    loadResources: () => ptBR,
   },
 ] as const satisfies readonly LanguageDefinition[];
 

@@ -1,0 +1,42 @@
+export const progress = {
+  metricChoice: "Medición del gráfico",
+  jointChoice: "Articulación",
+  unnamedJoint: "Articulación sin indicar",
+  metrics: {
+    pain: "Dolor",
+    tests: "Reequilibración",
+    angle: "Ángulo",
+    cobb: "Ángulo de Cobb",
+    gibbosity: "Giba",
+  },
+  titles: {
+    pain: "Dolor (EVN)",
+    tests: "Posturas incorrectas",
+    angle: "Ángulo de compensación",
+    cobb: "Ángulo de Cobb",
+    gibbosity: "Altura de la giba",
+  },
+  lines: {
+    pre: "Pre",
+    post: "Post",
+    cobbDeg: "Cobb",
+    secondCobbDeg: "Segundo Cobb",
+    gibbosityMm: "Giba",
+  },
+  lineValue: "{{line}} {{value}}",
+  session: "Sesión {{number, number}}",
+  sessionCount_one: "en {{count, number}} sesión",
+  sessionCount_many: "en {{count, number}} de sesiones",
+  sessionCount_other: "en {{count, number}} sesiones",
+  trend_one: "de {{first}} a {{last}} en {{count, number}} sesión",
+  trend_many: "de {{first}} a {{last}} en {{count, number}} de sesiones",
+  trend_other: "de {{first}} a {{last}} en {{count, number}} sesiones",
+  previousSession: "Valores anteriores",
+  nextSession: "Valores siguientes",
+  allValues: "Ver todos los valores",
+  empty: {
+    title: "Aún no hay evolución que mostrar",
+    message:
+      "El dolor, las posturas y los ángulos aparecen aquí cuando los registras en una sesión.",
+  },
+} as const;

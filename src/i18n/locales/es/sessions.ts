@@ -1,0 +1,67 @@
+export const sessions = {
+  title: "Sesión",
+  numberedTitle: "Sesión {{number, number}}",
+  sameAsLast: {
+    action: "Copiar la última",
+    copied: "Copiado de la sesión del {{date}}.",
+    replaced: "Tus marcas se han sustituido por las del {{date}}.",
+  },
+  menu: {
+    changeDate: "Cambiar fecha",
+    datePickerTitle: "Fecha de la sesión",
+    dateChanged: "Sesión movida al {{date}}.",
+    delete: "Eliminar sesión",
+    deleteTitle: "¿Eliminar la sesión del {{date}}?",
+    deleteMessage:
+      "También se eliminarán sus valoraciones, notas e imágenes. No se puede deshacer.",
+    deleted: "Sesión eliminada.",
+  },
+  notes: {
+    title: "Notas",
+    label: "Notas de la sesión",
+    emptySummary: "Aún no hay notas",
+    placeholder: "Qué refiere y qué revisar la próxima vez",
+    earlier: "Notas anteriores",
+  },
+  scoliosis: {
+    title: "Escoliosis",
+    emptySummary: "Añade la curva y las mediciones",
+    valuesKept: "Los valores introducidos se conservan",
+    offHint: "Activa para registrar una curva",
+    measurementPrefix: "{{label}}:",
+    measurementSection: "Mediciones",
+    measurementDescription: "Deja vacío lo que no hayas medido.",
+    fields: {
+      curveType: "Tipo de curva",
+      side: "Lado de la convexidad",
+      cobbDeg: "Ángulo de Cobb",
+      secondCobbDeg: "Segundo ángulo de Cobb",
+      gibbosityMm: "Altura de la giba",
+      trunkRotationDeg: "Rotación del tronco",
+      notes: "Notas de la escoliosis",
+    },
+    sideHint: "El lado de la persona hacia el que sobresale la curva.",
+    doubleSideHint:
+      "El lado de la persona hacia el que sobresale la primera curva.",
+    lastValue: "Última: {{value}}, {{date}}",
+    notesPlaceholder: "Fecha de la radiografía, corsé, signo de Risser",
+    curveTypes: {
+      thoracic: "Dorsal",
+      lumbar: "Lumbar",
+      thoracolumbar: "Dorsolumbar",
+      double: "Doble",
+    },
+    curveSummaries: {
+      thoracic: "Curva dorsal",
+      lumbar: "Curva lumbar",
+      thoracolumbar: "Curva dorsolumbar",
+      double: "Doble curva",
+    },
+    sides: { left: "Izquierda", right: "Derecha" },
+    sideSummaries: {
+      left: "Convexidad izquierda",
+      right: "Convexidad derecha",
+    },
+    diagram: { caption: "De espaldas", left: "I", right: "D" },
+  },
+} as const;

@@ -1,0 +1,42 @@
+export const progress = {
+  metricChoice: "Mesure à afficher",
+  jointChoice: "Articulation",
+  unnamedJoint: "Articulation non précisée",
+  metrics: {
+    pain: "Douleur",
+    tests: "Rééquilibration",
+    angle: "Angle",
+    cobb: "Angle de Cobb",
+    gibbosity: "Gibbosité",
+  },
+  titles: {
+    pain: "Douleur (EN)",
+    tests: "Postures incorrectes",
+    angle: "Angle de compensation",
+    cobb: "Angle de Cobb",
+    gibbosity: "Hauteur de gibbosité",
+  },
+  lines: {
+    pre: "Pré",
+    post: "Post",
+    cobbDeg: "Cobb",
+    secondCobbDeg: "Second Cobb",
+    gibbosityMm: "Gibbosité",
+  },
+  lineValue: "{{line}} {{value}}",
+  session: "Séance {{number, number}}",
+  sessionCount_one: "en {{count, number}} séance",
+  sessionCount_many: "en {{count, number}} de séances",
+  sessionCount_other: "en {{count, number}} séances",
+  trend_one: "de {{first}} à {{last}} en {{count, number}} séance",
+  trend_many: "de {{first}} à {{last}} en {{count, number}} de séances",
+  trend_other: "de {{first}} à {{last}} en {{count, number}} séances",
+  previousSession: "Valeurs précédentes",
+  nextSession: "Valeurs suivantes",
+  allValues: "Voir toutes les valeurs",
+  empty: {
+    title: "Pas encore d’évolution à afficher",
+    message:
+      "La douleur, les postures et les angles apparaissent ici dès qu’ils sont notés en séance.",
+  },
+} as const;

@@ -1,0 +1,42 @@
+export const progress = {
+  metricChoice: "Misura da mostrare nel grafico",
+  jointChoice: "Articolazione",
+  unnamedJoint: "Articolazione non indicata",
+  metrics: {
+    pain: "Dolore",
+    tests: "Riequilibrazione",
+    angle: "Angolo",
+    cobb: "Angolo di Cobb",
+    gibbosity: "Gibbo",
+  },
+  titles: {
+    pain: "Dolore (NRS)",
+    tests: "Posture scorrette",
+    angle: "Angolo di compenso",
+    cobb: "Angolo di Cobb",
+    gibbosity: "Altezza del gibbo",
+  },
+  lines: {
+    pre: "Pre",
+    post: "Post",
+    cobbDeg: "Cobb",
+    secondCobbDeg: "Secondo Cobb",
+    gibbosityMm: "Gibbo",
+  },
+  lineValue: "{{line}} {{value}}",
+  session: "Seduta {{number, number}}",
+  sessionCount_one: "in {{count, number}} seduta",
+  sessionCount_many: "in {{count, number}} di sedute",
+  sessionCount_other: "in {{count, number}} sedute",
+  trend_one: "da {{first}} a {{last}} in {{count, number}} seduta",
+  trend_many: "da {{first}} a {{last}} in {{count, number}} di sedute",
+  trend_other: "da {{first}} a {{last}} in {{count, number}} sedute",
+  previousSession: "Valori precedenti",
+  nextSession: "Valori successivi",
+  allValues: "Elenca tutti i valori",
+  empty: {
+    title: "Ancora nessun andamento da mostrare",
+    message:
+      "Dolore, posture e angoli compaiono qui quando li registri in una seduta.",
+  },
+} as const;

@@ -1,0 +1,42 @@
+export const progress = {
+  metricChoice: "Medida do gráfico",
+  jointChoice: "Articulação",
+  unnamedJoint: "Articulação não informada",
+  metrics: {
+    pain: "Dor",
+    tests: "Reequilibração",
+    angle: "Ângulo",
+    cobb: "Ângulo de Cobb",
+    gibbosity: "Gibosidade",
+  },
+  titles: {
+    pain: "Dor (EVN)",
+    tests: "Posturas incorretas",
+    angle: "Ângulo de compensação",
+    cobb: "Ângulo de Cobb",
+    gibbosity: "Altura da gibosidade",
+  },
+  lines: {
+    pre: "Pré",
+    post: "Pós",
+    cobbDeg: "Cobb",
+    secondCobbDeg: "Segundo Cobb",
+    gibbosityMm: "Gibosidade",
+  },
+  lineValue: "{{line}} {{value}}",
+  session: "Sessão {{number, number}}",
+  sessionCount_one: "em {{count, number}} sessão",
+  sessionCount_many: "em {{count, number}} de sessões",
+  sessionCount_other: "em {{count, number}} sessões",
+  trend_one: "de {{first}} para {{last}} em {{count, number}} sessão",
+  trend_many: "de {{first}} para {{last}} em {{count, number}} de sessões",
+  trend_other: "de {{first}} para {{last}} em {{count, number}} sessões",
+  previousSession: "Valores anteriores",
+  nextSession: "Próximos valores",
+  allValues: "Ver todos os valores",
+  empty: {
+    title: "Ainda não há evolução para mostrar",
+    message:
+      "Dor, posturas e ângulos aparecem aqui quando você os registra em uma sessão.",
+  },
+} as const;
