@@ -11,6 +11,7 @@ import {
   type SessionValues,
 } from "../../rebalancing/__tests__/build-cycle-rows";
 import { buildReportHtml, type ReportInput } from "../domain/build-report-html";
+import { serializeHtml } from "../domain/html";
 import { FULL_REPORT_OPTIONS } from "../domain/report-options";
 
 const i18n = createI18n("en");
@@ -43,7 +44,7 @@ export function buildTestReport(
   records: PatientRecords,
   overrides: Partial<ReportInput> = {},
 ) {
-  return buildReportHtml({
+  const template = buildReportHtml({
     records,
     profile: buildProfile(),
     options: FULL_REPORT_OPTIONS,
@@ -56,6 +57,7 @@ export function buildTestReport(
     ),
     ...overrides,
   });
+  return [...serializeHtml(template)].join("");
 }
 
 /** Returns the body without tags, with single spaces. Entities stay encoded. */

@@ -1,21 +1,44 @@
-import { escapeCssString, html, serializeHtml } from "../domain/html";
+import {
+  escapeCssString,
+  html,
+  type Html,
+  serializeHtml,
+} from "../domain/html";
+
+function getMarkup(template: Html) {
+  return [...serializeHtml(template)].join("");
+}
 
 test("an interpolated string is escaped", () => {
-  expect(serializeHtml(html`<p>${`<b> & "D'Ávila"`}</p>`)).toBe(
+  expect(getMarkup(html`<p>${`<b> & "D'Ávila"`}</p>`)).toBe(
     "<p>&lt;b&gt; &amp; &quot;D&#39;Ávila&quot;</p>",
   );
 });
 
 test("a nested template stays markup, and its values are escaped once", () => {
-  expect(serializeHtml(html`<p>${[html`<b>${"&"}</b>`, "<"]}</p>`)).toBe(
+  expect(getMarkup(html`<p>${[html`<b>${"&"}</b>`, "<"]}</p>`)).toBe(
     "<p><b>&amp;</b>&lt;</p>",
   );
 });
 
 test("0 is printed, and false, null and undefined are not", () => {
-  expect(serializeHtml(html`<p>${[0, false, null, undefined]}</p>`)).toBe(
+  expect(getMarkup(html`<p>${[0, false, null, undefined]}</p>`)).toBe(
     "<p>0</p>",
   );
+});
+
+test("a deferred part keeps its position, and its text is escaped", () => {
+  expect(
+    getMarkup(html`<p>${[() => html`<b>${() => "&"}</b>`, "<"]}</p>`),
+  ).toBe("<p><b>&amp;</b>&lt;</p>");
+});
+
+test("a deferred part is not rendered before serialisation reaches it", () => {
+  const renderPart = jest.fn();
+
+  serializeHtml(html`<p>${renderPart}</p>`).next();
+
+  expect(renderPart).not.toHaveBeenCalled();
 });
 
 test("a CSS string is escaped by code point", () => {

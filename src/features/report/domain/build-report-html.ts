@@ -4,7 +4,7 @@ import type {
 } from "../../../core/records/record-types";
 import { joinDetails } from "../../../i18n/text";
 import { formatFullName } from "../../patients/domain/patient-name";
-import { html, serializeHtml } from "./html";
+import { html, type Html } from "./html";
 import { LAYOUT_STYLES } from "./layout";
 import { buildPageStyles } from "./page-styles";
 import type { ReportContext } from "./report-context";
@@ -52,7 +52,7 @@ export function buildReportHtml({
   profile,
   options,
   ...context
-}: ReportInput): string {
+}: ReportInput): Html {
   const { i18n, formatter, today } = context;
   const selection = selectReportRecords(records, options);
   const { patient } = selection;
@@ -64,28 +64,26 @@ export function buildReportHtml({
   ]);
   const styles = [buildPageStyles(title), SECTION_STYLES];
 
-  return serializeHtml(
-    html`<!doctype html>
-      <html lang="${i18n.language}">
-        <head>
-          <meta charset="utf-8" />
-          ${CONTENT_SECURITY_POLICY}
-          <title>${title}</title>
-          <style>
-            ${styles}
-          </style>
-        </head>
-        <body>
-          ${[
-            renderHeader(profile, context),
-            renderPatient(patient, findProfilePhoto(selection), context),
-            renderSummary(cycles, context),
-            renderHistory(patient, context),
-            renderPatientNotes(patient, context),
-            cycles.map((cycle) => renderCycle(cycle, options, context)),
-            renderPatientImages(patientImages, context),
-          ]}
-        </body>
-      </html>`,
-  );
+  return html`<!doctype html>
+    <html lang="${i18n.language}">
+      <head>
+        <meta charset="utf-8" />
+        ${CONTENT_SECURITY_POLICY}
+        <title>${title}</title>
+        <style>
+          ${styles}
+        </style>
+      </head>
+      <body>
+        ${[
+          renderHeader(profile, context),
+          renderPatient(patient, findProfilePhoto(selection), context),
+          renderSummary(cycles, context),
+          renderHistory(patient, context),
+          renderPatientNotes(patient, context),
+          cycles.map((cycle) => () => renderCycle(cycle, options, context)),
+          renderPatientImages(patientImages, context),
+        ]}
+      </body>
+    </html>`;
 }

@@ -12,9 +12,19 @@ export interface Html {
   readonly values: readonly HtmlValue[];
 }
 
+/** A part of a template that is rendered only when serialisation reaches it. */
+type DeferredHtml = () => HtmlValue;
+
 /** `false`, null and undefined produce no output. */
 export type HtmlValue =
-  Html | string | number | false | null | undefined | readonly HtmlValue[];
+  | Html
+  | DeferredHtml
+  | string
+  | number
+  | false
+  | null
+  | undefined
+  | readonly HtmlValue[];
 
 /** Only the literal parts are markup. Every interpolated string is escaped, with no way to opt out. */
 export function html(
@@ -39,9 +49,14 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => ENTITIES[character] ?? "");
 }
 
-function appendValue(chunks: string[], value: HtmlValue): void {
+function appendValue(
+  chunks: (string | DeferredHtml)[],
+  value: HtmlValue,
+): void {
   if (value === false || value === null || value === undefined) return;
-  if (typeof value !== "object") {
+  if (typeof value === "function") {
+    chunks.push(value);
+  } else if (typeof value !== "object") {
     chunks.push(escapeHtml(String(value)));
   } else if ("literals" in value) {
     value.literals.forEach((literal, index) => {
@@ -53,8 +68,12 @@ function appendValue(chunks: string[], value: HtmlValue): void {
   }
 }
 
-export function serializeHtml(template: Html): string {
-  const chunks: string[] = [];
-  appendValue(chunks, template);
-  return chunks.join("");
+/** Yields the markup in chunks, so that a caller can pause within a long document. */
+export function* serializeHtml(value: HtmlValue): Generator<string> {
+  const chunks: (string | DeferredHtml)[] = [];
+  appendValue(chunks, value);
+  for (const chunk of chunks) {
+    if (typeof chunk === "string") yield chunk;
+    else yield* serializeHtml(chunk());
+  }
 }

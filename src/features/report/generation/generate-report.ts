@@ -3,6 +3,7 @@ import type { MailDraft } from "../../../core/services/document-services";
 import { getSharedFileLocation } from "../../../core/storage/shared-files";
 import { toCalendarDate } from "../../../i18n/calendar-date";
 import { buildReportHtml, type ReportInput } from "../domain/build-report-html";
+import { serializeHtml } from "../domain/html";
 import { PAGE_MARGIN_PT } from "../domain/page-styles";
 import {
   buildReportFileName,
@@ -13,6 +14,7 @@ import {
   selectReportRecords,
 } from "../domain/report-options";
 import type { GenerationContext } from "./generation-context";
+import { joinChunks } from "./join-chunks";
 import { loadReportImages, type MissingImages } from "./load-report-images";
 
 export const MAX_REPORT_SIZE_MB = 20;
@@ -47,8 +49,10 @@ async function printReport(
     `reports/${createRecordId()}/${fileName}`,
   );
 
+  const html = await joinChunks(serializeHtml(buildReportHtml(input)), signal);
+  if (html === null) return { status: "cancelled" };
   const status = await pdfGenerator.generatePdf({
-    html: buildReportHtml(input),
+    html,
     destination: location,
     pageMarginPt: PAGE_MARGIN_PT,
   });

@@ -25,7 +25,9 @@ export function renderCycle(
   return renderSection(heading, [
     renderTextField(t("form.history"), cycle.historyText),
     ...(sections.charts ? renderCharts(progressSeries, context) : []),
-    ...sessions.map((session) => renderSession(session, context)),
+    ...sessions.map(
+      (session) => html`${() => renderSession(session, context)}`,
+    ),
   ]);
 }
 
