@@ -41,7 +41,7 @@ test("replacing an angle names both values", async () => {
   await pressButtons(user, "Use as Pre");
 
   expect(
-    screen.getByText("Pre compensation angle changed from 60° to 36.9°"),
+    screen.getByText("Pre compensation angle changed from 60° to 36.9°."),
   ).toBeOnTheScreen();
 });
 

@@ -62,8 +62,8 @@ export const images = {
   },
   import: {
     progress: "Adding image {{position, number}} of {{total, number}}",
-    allAdded_one: "Image added",
-    allAdded_other: "{{count, number}} images added",
+    allAdded_one: "Image added.",
+    allAdded_other: "{{count, number}} images added.",
     noneAdded_one: "The image wasn’t added",
     noneAdded_other: "{{count, number}} images weren’t added",
     someAdded_one: "{{count, number}} of {{total, number}} images wasn’t added",
@@ -113,7 +113,7 @@ export const images = {
     message:
       "The image of {{date}} and anything measured on it will be removed from all your devices. This can’t be undone.",
     confirm: "Delete image",
-    done: "Image deleted",
+    done: "Image deleted.",
   },
   deleted: {
     title: "This image was deleted",

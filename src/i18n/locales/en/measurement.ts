@@ -8,13 +8,13 @@ export const measurement = {
       name: "Angle",
       hint: "Drag A, B and C. The angle is measured at B.",
       remove: "Remove angle",
-      removed: "Angle removed from this image",
+      removed: "Angle removed from this image.",
     },
     plumbLine: {
       name: "Plumb line",
       hint: "Move the ring onto your reference point.",
       remove: "Remove plumb line",
-      removed: "Plumb line removed from this image",
+      removed: "Plumb line removed from this image.",
     },
   },
   selectedMarker: "Point to move",
@@ -42,16 +42,16 @@ export const measurement = {
     pre: {
       use: "Use as Pre",
       used: "Pre angle",
-      saved: "Pre compensation angle set to {{angle}}",
+      saved: "Pre compensation angle set to {{angle}}.",
       replaced:
-        "Pre compensation angle changed from {{previousAngle}} to {{angle}}",
+        "Pre compensation angle changed from {{previousAngle}} to {{angle}}.",
     },
     post: {
       use: "Use as Post",
       used: "Post angle",
-      saved: "Post compensation angle set to {{angle}}",
+      saved: "Post compensation angle set to {{angle}}.",
       replaced:
-        "Post compensation angle changed from {{previousAngle}} to {{angle}}",
+        "Post compensation angle changed from {{previousAngle}} to {{angle}}.",
     },
   },
   comparison: {

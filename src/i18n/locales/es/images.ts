@@ -56,9 +56,9 @@ export const images = {
   },
   import: {
     progress: "Añadiendo imagen {{position, number}} de {{total, number}}",
-    allAdded_one: "Imagen añadida",
-    allAdded_many: "{{count, number}} de imágenes añadidas",
-    allAdded_other: "{{count, number}} imágenes añadidas",
+    allAdded_one: "Imagen añadida.",
+    allAdded_many: "{{count, number}} de imágenes añadidas.",
+    allAdded_other: "{{count, number}} imágenes añadidas.",
     noneAdded_one: "No se ha añadido la imagen",
     noneAdded_many: "No se han añadido {{count, number}} de imágenes",
     noneAdded_other: "No se han añadido {{count, number}} imágenes",

@@ -52,9 +52,9 @@ export const images = {
   },
   import: {
     progress: "Ajout de l’image {{position, number}} sur {{total, number}}",
-    allAdded_one: "Image ajoutée",
-    allAdded_many: "{{count, number}} d’images ajoutées",
-    allAdded_other: "{{count, number}} images ajoutées",
+    allAdded_one: "Image ajoutée.",
+    allAdded_many: "{{count, number}} d’images ajoutées.",
+    allAdded_other: "{{count, number}} images ajoutées.",
     noneAdded_one: "L’image n’a pas été ajoutée",
     noneAdded_many: "{{count, number}} d’images n’ont pas été ajoutées",
     noneAdded_other: "{{count, number}} images n’ont pas été ajoutées",

@@ -57,9 +57,9 @@ export const images = {
   import: {
     progress:
       "Aggiunta dell’immagine {{position, number}} di {{total, number}}",
-    allAdded_one: "Immagine aggiunta",
-    allAdded_many: "{{count, number}} di immagini aggiunte",
-    allAdded_other: "{{count, number}} immagini aggiunte",
+    allAdded_one: "Immagine aggiunta.",
+    allAdded_many: "{{count, number}} di immagini aggiunte.",
+    allAdded_other: "{{count, number}} immagini aggiunte.",
     noneAdded_one: "L’immagine non è stata aggiunta",
     noneAdded_many: "{{count, number}} di immagini non sono state aggiunte",
     noneAdded_other: "{{count, number}} immagini non sono state aggiunte",

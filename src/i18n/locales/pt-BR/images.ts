@@ -52,9 +52,9 @@ export const images = {
   },
   import: {
     progress: "Adicionando imagem {{position, number}} de {{total, number}}",
-    allAdded_one: "Imagem adicionada",
-    allAdded_many: "{{count, number}} de imagens adicionadas",
-    allAdded_other: "{{count, number}} imagens adicionadas",
+    allAdded_one: "Imagem adicionada.",
+    allAdded_many: "{{count, number}} de imagens adicionadas.",
+    allAdded_other: "{{count, number}} imagens adicionadas.",
     noneAdded_one: "A imagem não foi adicionada",
     noneAdded_many: "{{count, number}} de imagens não foram adicionadas",
     noneAdded_other: "{{count, number}} imagens não foram adicionadas",
