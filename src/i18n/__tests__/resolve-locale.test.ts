@@ -27,3 +27,10 @@ test("the override takes precedence over the device's language", () => {
     localeTag: "en-GB",
   });
 });
+
+test.each([
+  ["es-MX", "es"],
+  ["pt-PT", "pt-BR"],
+])("%s gets the %s texts and keeps its own formats", (localeTag, language) => {
+  expect(resolveLocale([localeTag], null)).toEqual({ language, localeTag });
+});
