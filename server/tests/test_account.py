@@ -1,5 +1,6 @@
 import pytest
 
+from app.account import service
 from app.database import Base
 from tests.support.databases import execute_sql
 from tests.support.factories import PASSWORD
@@ -70,3 +71,17 @@ def test_account_deletion_keeps_other_accounts(device, rows, other_owner):
 
     assert device.pull_page() == expected_page
     assert device.get(f"/images/{rows['images']['id']}").status_code == 200
+
+
+@pytest.mark.parametrize("path", ["/account/password", "/account/delete"])
+def test_password_replaced_during_its_check_returns_403(device, second_device, monkeypatch, path):
+    def verify_then_replace_password(**arguments):
+        monkeypatch.undo()
+        user = service.find_user_by_credentials(**arguments)
+        second_device.post("/account/password", json=PASSWORD_CHANGE | {"newPassword": "replaced"})
+        return user
+
+    monkeypatch.setattr(service, "find_user_by_credentials", verify_then_replace_password)
+
+    assert device.post(path, json=PASSWORD_CHANGE).status_code == 403
+    assert device.log_in("replaced").status_code == 200

@@ -1,5 +1,6 @@
 import re
 from datetime import timedelta
+from functools import partial
 from threading import Event
 
 import pytest
@@ -8,6 +9,7 @@ from app.password_reset import service
 from tests.support.clock import advance_clock
 from tests.support.databases import execute_sql
 from tests.support.factories import PASSWORD, build_credentials
+from tests.support.servers import run_concurrently
 
 NEW_PASSWORD = "a new password"
 
@@ -78,6 +80,24 @@ def test_code_is_void_after_5_wrong_attempts(device, code, wrong_attempt_count, 
         assert confirm_reset(device, create_wrong_code(code)) == 400
 
     assert confirm_reset(device, code) == expected_status
+
+
+def test_parallel_wrong_attempts_are_all_counted(device, code):
+    run_concurrently(*[partial(confirm_reset, device, create_wrong_code(code))] * 5)
+
+    assert confirm_reset(device, code) == 400
+
+
+def test_code_works_for_one_of_several_parallel_requests(device, code):
+    statuses = run_concurrently(*[partial(confirm_reset, device, code)] * 4)
+
+    assert sorted(statuses) == [204, 400, 400, 400]
+
+
+def test_password_change_voids_the_code(device, code):
+    device.post("/account/password", json={"currentPassword": PASSWORD, "newPassword": "replaced"})
+
+    assert confirm_reset(device, code) == 400
 
 
 def test_new_code_replaces_the_earlier_one(device, inbox, code):

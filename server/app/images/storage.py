@@ -1,6 +1,7 @@
 """Image files, stored as <media directory>/<owner id>/<image id>.jpg."""
 
 import asyncio
+import logging
 import os
 import shutil
 from collections.abc import AsyncIterator, Iterable, Iterator
@@ -13,6 +14,8 @@ import aiofiles
 
 CHUNK_BYTES = 256 * 1024
 TEMPORARY_SUFFIX = ".upload"
+
+logger = logging.getLogger(__name__)
 
 
 def get_storage_key(image_id: UUID) -> str:
@@ -27,8 +30,9 @@ def get_image_path(*, media_directory: Path, owner_id: UUID, image_id: UUID) -> 
 def copy_to_temporary_file(*, media_directory: Path, source: BinaryIO) -> Iterator[Path]:
     """Copy `source` to the media directory's file system, where a rename is atomic."""
     path = media_directory / f"{uuid4()}{TEMPORARY_SUFFIX}"
+    path.touch(mode=0o600, exist_ok=False)
     try:
-        with path.open("xb") as file:
+        with path.open("wb") as file:
             shutil.copyfileobj(source, file)
             file.flush()
             os.fsync(file.fileno())
@@ -65,7 +69,21 @@ def delete_image_files(*, media_directory: Path, owner_id: UUID, image_ids: Iter
             path.unlink()
 
 
+def get_deletion_marker_path(*, media_directory: Path, owner_id: UUID) -> Path:
+    return media_directory / f"{owner_id}.deleted"
+
+
+def create_deletion_marker(*, media_directory: Path, owner_id: UUID) -> None:
+    """Allow the orphan job to remove the owner's directory once the account no longer exists."""
+    get_deletion_marker_path(media_directory=media_directory, owner_id=owner_id).touch()
+
+
 def delete_owner_directory(*, media_directory: Path, owner_id: UUID) -> None:
-    # An account that never uploaded an image has no directory.
-    with suppress(FileNotFoundError):
-        shutil.rmtree(media_directory / str(owner_id))
+    directory = media_directory / str(owner_id)
+    # The delete is committed and must not fail now. The orphan job retries while the marker exists.
+    shutil.rmtree(directory, ignore_errors=True)
+    if directory.exists():
+        logger.error("Failed to remove %s", directory)
+        return
+    marker_path = get_deletion_marker_path(media_directory=media_directory, owner_id=owner_id)
+    marker_path.unlink(missing_ok=True)
