@@ -1,8 +1,10 @@
 from datetime import timedelta
 from functools import partial
 
+import psycopg
 import pytest
 
+from app.database import SESSION_TIMEOUTS
 from app.sync import transaction
 from tests.support.clock import advance_clock
 from tests.support.device import get_row_ids
@@ -86,3 +88,15 @@ def test_more_requests_than_threads_and_connections_all_succeed(device, patient)
     responses = run_concurrently(*[partial(device.get, "/sync")] * 80)
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_write_behind_a_stalled_transaction_returns_503(
+    create_device, start_api_server, database_url, monkeypatch
+):
+    monkeypatch.setitem(SESSION_TIMEOUTS, "lock_timeout", "100ms")
+    device = create_device(start_api_server())
+
+    with psycopg.connect(database_url) as connection:
+        connection.execute("SELECT FROM users WHERE id = %s FOR UPDATE", [device.user["id"]])
+
+        assert device.put_row("patients", build_patient()).status_code == 503

@@ -1,4 +1,8 @@
-from tests.support.databases import create_unused_database_url
+from tests.support.databases import (
+    create_temporary_database,
+    create_unused_database_url,
+    execute_sql,
+)
 from tests.support.device import Device
 
 
@@ -11,3 +15,19 @@ def test_health_returns_200_when_the_database_answers(anonymous_device):
 def test_health_returns_503_without_the_database(start_api_server):
     with Device(start_api_server(database_url=create_unused_database_url())) as device:
         assert device.get("/health").status_code == 503
+
+
+def test_first_request_after_postgresql_closes_its_connections_succeeds(
+    exit_stack, create_device, start_api_server
+):
+    database_url = exit_stack.enter_context(create_temporary_database())
+    device = create_device(start_api_server(database_url=database_url))
+
+    execute_sql(
+        database_url,
+        "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND usename = current_user"
+        " AND pid <> pg_backend_pid()",
+    )
+
+    assert device.get("/health").status_code == 200

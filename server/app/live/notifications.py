@@ -8,8 +8,11 @@ from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
 import psycopg
+from psycopg.conninfo import make_conninfo
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
+
+from app.database import CONNECTION_PARAMETERS
 
 CHANNEL = "account_changes"
 RECONNECT_DELAY_SECONDS = 1
@@ -27,7 +30,7 @@ def notify_subscribers(*, db_session: Session, owner_id: UUID) -> None:
 
 class NotificationListener:
     def __init__(self, database_url: str) -> None:
-        self._database_url = database_url
+        self._connection_string = make_conninfo(database_url, **CONNECTION_PARAMETERS)
         self._subscriptions: defaultdict[str, set[Subscription]] = defaultdict(set)
 
     @contextmanager
@@ -46,12 +49,13 @@ class NotificationListener:
         while True:
             try:
                 await self._forward_notifications()
-            except psycopg.OperationalError:
-                logger.warning("The LISTEN connection failed; reconnecting")
+            # Not only OperationalError: a server in recovery connects, then refuses LISTEN.
+            except psycopg.Error as error:
+                logger.warning("LISTEN failed with %s; reconnecting", type(error).__name__)
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _forward_notifications(self) -> None:
-        connection = await psycopg.AsyncConnection.connect(self._database_url, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(self._connection_string, autocommit=True)
         async with connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Notifications that were sent while there was no connection are lost.

@@ -8,8 +8,14 @@ from alembic import command
 from alembic.config import Config
 from sqlalchemy import make_url
 
+
+def build_database_url(database_name):
+    url = make_url(os.environ.get("DATABASE_URL") or "postgresql://").set(database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
 # Tests connect to this database only to create and drop their own.
-ADMIN_DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
+ADMIN_DATABASE_URL = build_database_url("postgres")
 
 
 def execute_sql(database_url, statement, parameters=None):
@@ -25,8 +31,7 @@ def create_alembic_config(database_url):
 
 
 def create_unused_database_url():
-    url = make_url(ADMIN_DATABASE_URL).set(database=f"aplomb_test_{uuid4().hex}")
-    return url.render_as_string(hide_password=False)
+    return build_database_url(f"aplomb_test_{uuid4().hex}")
 
 
 @contextmanager

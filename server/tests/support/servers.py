@@ -39,9 +39,11 @@ def run_concurrently(*functions):
 @contextmanager
 def run_api_server(settings):
     """Serve one instance of the app on a free port, and yield its URL."""
-    server = uvicorn.Server(
-        uvicorn.Config(create_app(settings), host=HOST, port=0, log_config=None)
+    # The default keep-alive timeout equals the client's, so a reused connection could be reset.
+    config = uvicorn.Config(
+        create_app(settings), host=HOST, port=0, log_config=None, timeout_keep_alive=TIMEOUT_SECONDS
     )
+    server = uvicorn.Server(config)
     thread = Thread(target=server.run)
     thread.start()
     try:
