@@ -19,6 +19,12 @@ def build_jpeg_with_declared_size(side_pixels):
     return content[:size_index] + side_pixels.to_bytes(2) * 2 + content[size_index + 4 :]
 
 
+def build_jpeg_with_repeated_scan(repeat_count):
+    content = build_image_file(progressive=True)
+    scan_index = content.rindex(b"\xff\xda")
+    return content[:scan_index] + content[scan_index:-2] * repeat_count + content[-2:]
+
+
 def test_upload_returns_the_id_and_storage_key(device, patient):
     image_id = create_id()
 
@@ -32,6 +38,20 @@ def test_upload_creates_a_row_with_the_measured_size(device, patient, session):
 
     assert (image["width"], image["height"]) == (4096, 30)
     assert (image["sessionId"], image["takenAt"]) == (session["id"], INITIAL)
+
+
+@pytest.mark.parametrize("progressive", [False, True])
+@pytest.mark.parametrize("mode", ["L", "RGB", "CMYK"])
+def test_upload_accepts_each_jpeg_encoding(device, patient, mode, progressive):
+    image = device.save_image(patient, content=build_image_file(mode=mode, progressive=progressive))
+
+    assert (image["width"], image["height"]) == (64, 48)
+
+
+def test_only_the_servers_user_can_read_an_uploaded_file(device, patient, owner_directory):
+    image = device.save_image(patient)
+
+    assert (owner_directory / image["storageKey"]).stat().st_mode & 0o777 == 0o600
 
 
 def test_download_returns_the_uploaded_bytes_uncompressed(device, patient):
@@ -68,6 +88,8 @@ def test_repeated_upload_replaces_a_missing_file(device, patient, owner_director
         pytest.param(b"", id="empty"),
         pytest.param(build_image_file(image_format="PNG"), id="png"),
         pytest.param(build_image_file(800, 600)[:-2000], id="truncated"),
+        pytest.param(build_image_file(progressive=True)[:-50], id="truncated-progressive"),
+        pytest.param(build_jpeg_with_repeated_scan(100), id="too-many-scans"),
         pytest.param(build_image_file(4097, 8), id="too-wide"),
         pytest.param(build_jpeg_with_declared_size(65000), id="huge-declared-size"),
     ],

@@ -1,4 +1,5 @@
 import math
+from contextlib import closing
 from http.client import HTTPConnection
 
 import pytest
@@ -62,22 +63,34 @@ def test_values_at_the_length_limits_are_accepted(device):
     assert device.put_row("patients", patient).status_code == 200
 
 
+def test_422_names_only_the_first_invalid_item_of_a_list(device, session):
+    response = device.put_row("sessions", session | {"retractionCells": [""] * 200})
+
+    assert get_error_location(response) == "body.retractionCells.0"
+
+
+def post_headers_without_body(device, path, byte_count):
+    """Return the status of a POST that announces `byte_count` bytes and sends none."""
+    content_type = "multipart/form-data; boundary=x" if path == "/images" else "application/json"
+    headers = {**device.headers, "Content-Length": byte_count, "Content-Type": content_type}
+    url = device.base_url
+    with closing(HTTPConnection(url.host, url.port, timeout=TIMEOUT_SECONDS)) as connection:
+        connection.request("POST", path, headers=headers)
+        return connection.getresponse().status
+
+
 @pytest.mark.parametrize(
     ("path", "byte_count"),
     [("/auth/login", MAX_JSON_BYTES + 1), ("/sync", MAX_JSON_BYTES + 1), ("/images", 11 * 1024**2)],
 )
-def test_large_content_length_returns_413_before_the_body_is_sent(
-    device, exit_stack, path, byte_count
-):
-    connection = HTTPConnection(device.base_url.host, device.base_url.port, timeout=TIMEOUT_SECONDS)
-    exit_stack.callback(connection.close)
-    content_type = "multipart/form-data; boundary=x" if path == "/images" else "application/json"
+def test_large_content_length_returns_413_before_the_body_is_sent(device, path, byte_count):
+    assert post_headers_without_body(device, path, byte_count) == 413
 
-    connection.request(
-        "POST", path, headers={"Content-Length": byte_count, "Content-Type": content_type}
-    )
 
-    assert connection.getresponse().status == 413
+def test_upload_with_an_invalid_token_returns_401_before_the_body_is_sent(device, invalid_token):
+    device.headers["Authorization"] = f"Bearer {invalid_token}" if invalid_token else ""
+
+    assert post_headers_without_body(device, "/images", 1_000_000) == 401
 
 
 def test_large_chunked_body_returns_413(device):

@@ -25,15 +25,21 @@ def create_token(*, settings: Settings, user: User) -> str:
     return jwt.encode(claims, load_signing_key(settings))
 
 
-def authenticate_token(*, db_session: Session, settings: Settings, token: str) -> User:
+def decode_token(*, settings: Settings, token: str) -> tuple[UUID, int]:
+    """Verify the signature and expiry of `token`, and return its user id and token version."""
     try:
         claims = jwt.decode(
             token, load_signing_key(settings), options={"require": ["sub", "ver", "exp"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The token is invalid or expired") from error
+    return UUID(claims["sub"]), claims["ver"]
+
+
+def authenticate_token(*, db_session: Session, settings: Settings, token: str) -> User:
+    user_id, token_version = decode_token(settings=settings, token=token)
     with db_session.begin():
-        user = db_session.get(User, UUID(claims["sub"]), populate_existing=True)
-    if user is None or user.token_version != claims["ver"]:
+        user = db_session.get(User, user_id, populate_existing=True)
+    if user is None or user.token_version != token_version:
         raise UnauthorizedError("The token is revoked")
     return user

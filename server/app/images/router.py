@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Path
 from fastapi.responses import StreamingResponse
 
-from app.auth.dependencies import OwnerId
+from app.auth.dependencies import EarlyTokenCheckRoute, OwnerId
 from app.database import DbSession
 from app.http.responses import (
     INVALID_BODY,
@@ -18,7 +18,12 @@ from app.images.schemas import ImageUpload, ImageUploadResponse
 from app.settings import AppSettings
 from app.sync.context import SYNC_ERRORS, CurrentSyncContext
 
-router = APIRouter(prefix="/images", tags=["images"], responses=UNAUTHORIZED | INVALID_INPUT)
+router = APIRouter(
+    prefix="/images",
+    tags=["images"],
+    responses=UNAUTHORIZED | INVALID_INPUT,
+    route_class=EarlyTokenCheckRoute,
+)
 
 
 @router.post(

@@ -62,7 +62,7 @@ class Patient(PatientFields, Record): ...
 class CycleFields(ApiModel):
     patient_id: UUID
     start_date: CalendarDate
-    body_area_ids: Annotated[list[UUID], Field(max_length=200)]
+    body_area_ids: Annotated[list[UUID], Field(max_length=200, fail_fast=True)]
     history_text: values.FreeText
     status: values.CycleStatus
 
@@ -104,7 +104,9 @@ class RebalancingRecordFields(ApiModel):
     patient_id: UUID
     session_id: UUID
     phase: values.Phase
-    incorrect_posture_ids: Annotated[list[values.IncorrectPosture], Field(max_length=2000)] | None
+    incorrect_posture_ids: (
+        Annotated[list[values.IncorrectPosture], Field(max_length=2000, fail_fast=True)] | None
+    )
     nrs: values.PainScore | None
     angle_deg: values.JointAngle | None
     angle_joint: values.Label

@@ -20,7 +20,8 @@ Label = Annotated[str, Field(max_length=60), Storable]
 FreeText = Annotated[str, Field(max_length=20_000), Storable]
 Phone = Annotated[str, Field(max_length=40), Storable]
 ContactEmail = Annotated[str, Field(max_length=254), Storable]
-IdentifierList = Annotated[list[Identifier], Field(max_length=200)]
+# Without fail_fast, each invalid item of a long list adds an error to the response.
+IdentifierList = Annotated[list[Identifier], Field(max_length=200, fail_fast=True)]
 
 PainScore = Annotated[int, Field(strict=True, ge=0, le=10)]
 JointAngle = Annotated[float, Field(strict=True, ge=0, le=180), OneDecimal]

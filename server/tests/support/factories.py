@@ -119,7 +119,8 @@ def build_batch_delete(collection, row):
     }
 
 
-def build_image_file(width=64, height=48, image_format="JPEG"):
+def build_image_file(width=64, height=48, image_format="JPEG", mode="L", **save_options):
     file = io.BytesIO()
-    Image.radial_gradient("L").resize((width, height)).save(file, image_format)
+    image = Image.radial_gradient("L").resize((width, height)).convert(mode)
+    image.save(file, image_format, **save_options)
     return file.getvalue()
