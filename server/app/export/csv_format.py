@@ -2,20 +2,28 @@
 
 import codecs
 import csv
+import re
 from collections.abc import Iterable
 from typing import IO
 
 from app.fields import Language
 
-FORMULA_PREFIXES = ("=", "+", "-", "@")
+# Excel evaluates a formula, and drops the leading zero of a phone number.
+CONVERTED_TEXT_PATTERN = re.compile(r"\s*[=+\-@]|0\d+$")
+# Excel starts a cell at these positions if its locale has another delimiter than the file.
+EMBEDDED_FORMULA_PATTERN = re.compile(r'(?<=[,;\t\r\n])(?="*[=+\-@])')
+
+
+def escape_text(text: str) -> str:
+    """Add the apostrophe or the spaces with which Excel reads all of `text` as text."""
+    prefix = "'" if CONVERTED_TEXT_PATTERN.match(text) else ""
+    return prefix + EMBEDDED_FORMULA_PATTERN.sub(" ", text)
 
 
 def format_cell(value: object, *, decimal_separator: str) -> object:
     if isinstance(value, float):
         return str(value).replace(".", decimal_separator)
-    if isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES):
-        return f"'{value}"
-    return value
+    return escape_text(value) if isinstance(value, str) else value
 
 
 def write_csv(*, file: IO[bytes], rows: Iterable[Iterable[object]], language: Language) -> None:

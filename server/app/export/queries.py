@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Executable, and_, func, select
+from sqlalchemy import ColumnElement, Executable, and_, case, func, select
 from sqlalchemy.orm import aliased
 
 from app.records.models import Patient, RebalancingRecord, TherapySession
@@ -72,10 +72,17 @@ def select_session_results(owner_id: UUID) -> Executable:
             record.angle_deg.label(f"{phase} angle (°)"),
             record.angle_joint.label(f"{phase} joint"),
         )
+    is_double_curve = TherapySession.scoliosis["curveType"].as_string() == "double"
+    second_cobb_angle = case((is_double_curve, select_scoliosis_measurement("secondCobbDeg")))
     return query.add_columns(
-        TherapySession.scoliosis["cobbDeg"].as_float().label("Cobb angle (°)"),
-        TherapySession.scoliosis["secondCobbDeg"].as_float().label("Second Cobb angle (°)"),
-        TherapySession.scoliosis["trunkRotationDeg"].as_float().label("Trunk rotation (°)"),
-        TherapySession.scoliosis["gibbosityMm"].as_float().label("Gibbosity (mm)"),
+        select_scoliosis_measurement("cobbDeg").label("Cobb angle (°)"),
+        second_cobb_angle.label("Second Cobb angle (°)"),
+        select_scoliosis_measurement("trunkRotationDeg").label("Trunk rotation (°)"),
+        select_scoliosis_measurement("gibbosityMm").label("Gibbosity (mm)"),
         TherapySession.notes.label("Notes"),
     )
+
+
+def select_scoliosis_measurement(field_name: str) -> ColumnElement[float]:
+    """Select NULL while the overview is off, when the app keeps the value but does not show it."""
+    return case((TherapySession.scoliosis_enabled, TherapySession.scoliosis[field_name].as_float()))

@@ -1,5 +1,5 @@
 from collections.abc import Generator, Iterable, Iterator
-from contextlib import suppress
+from contextlib import closing, contextmanager, suppress
 from itertools import chain
 from pathlib import Path
 from tempfile import TemporaryFile
@@ -24,10 +24,11 @@ from app.records.registry import COLLECTIONS
 STREAMING_OPTIONS = {"yield_per": 500}
 
 
-def export_account(
+@contextmanager
+def open_archive(
     *, db_session: Session, media_directory: Path, owner_id: UUID, language: Language
-) -> Generator[bytes, None, None]:
-    """Yield the account's ZIP archive.
+) -> Iterator[Iterator[bytes]]:
+    """Read one snapshot of the account's records, and provide the chunks of its ZIP archive.
 
     The records go to temporary files first, so that a slow download holds no database connection.
     """
@@ -53,7 +54,8 @@ def export_account(
         image_entries = open_image_entries(
             media_directory=media_directory, owner_id=owner_id, image_ids=image_ids
         )
-        yield from stream_zip(chain(record_entries, image_entries))
+        with closing(image_entries):
+            yield stream_zip(chain(record_entries, image_entries))
 
 
 def write_records_json(*, db_session: Session, owner_id: UUID, file: IO[bytes]) -> None:
@@ -80,7 +82,7 @@ def read_csv_rows(db_session: Session, query: Executable) -> Iterator[Iterable[o
 
 def open_image_entries(
     *, media_directory: Path, owner_id: UUID, image_ids: list[UUID]
-) -> Iterator[ZipEntry]:
+) -> Generator[ZipEntry, None, None]:
     for image_id in image_ids:
         path = get_image_path(media_directory=media_directory, owner_id=owner_id, image_id=image_id)
         # An image can be deleted while the archive is being downloaded.
