@@ -30,10 +30,11 @@ RESET_EMAIL_TEMPLATES: dict[Language, EmailTemplate] = {
     "fr": EmailTemplate(
         subject="Réinitialisez votre mot de passe Aplomb",
         body=(
-            "Saisissez ce code dans Aplomb pour choisir un nouveau mot de passe :\n\n{code}\n\n"
+            "Saisissez ce code dans Aplomb pour choisir un nouveau mot de passe\u00a0:\n\n"
+            "{code}\n\n"
             "Ce code est à usage unique et expire dans {minutes} minutes.\n\n"
-            "Si vous ne l'avez pas demandé, ignorez cet e-mail. "
-            "Votre mot de passe n'a pas changé.\n"
+            "Si vous ne l\u2019avez pas demandé, ignorez cet e-mail. "
+            "Votre mot de passe n\u2019a pas changé.\n"
         ),
     ),
     "es": EmailTemplate(
