@@ -17,7 +17,8 @@ from app.settings import Settings
 
 MAX_JSON_BYTES = 2 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
-GZIP_LEVEL = 1
+# Level 6 makes a sync page 14% smaller, but takes more than twice as long.
+GZIP_LEVEL = 2
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
