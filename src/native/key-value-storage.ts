@@ -3,19 +3,12 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
 import type { KeyValueStorage } from "../core/services/storage-services";
+import { splitIntoBatches } from "../core/storage/grouping";
 import { createTaskQueue } from "../core/storage/task-queue";
 import { createDirectoryWithoutBackup } from "./file-operations";
 
 // Each key is one SQL variable, and SQLite allows 999 of them before Android 12.
 const MAX_KEYS_PER_QUERY = 900;
-
-function splitIntoBatches(keys: readonly string[]): string[][] {
-  const batches: string[][] = [];
-  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_QUERY) {
-    batches.push(keys.slice(index, index + MAX_KEYS_PER_QUERY));
-  }
-  return batches;
-}
 
 export function createKeyValueStorage(): KeyValueStorage {
   const database = createAsyncStorage("records");
@@ -37,7 +30,7 @@ export function createKeyValueStorage(): KeyValueStorage {
     getMany: (keys) =>
       enqueueTask(async () => {
         const values: Record<string, string | null> = {};
-        for (const batch of splitIntoBatches(keys)) {
+        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_QUERY)) {
           const batchValues = await database.getMany(batch);
           for (const key of batch) values[key] = batchValues[key] ?? null;
         }
@@ -52,7 +45,7 @@ export function createKeyValueStorage(): KeyValueStorage {
 
     removeMany: (keys) =>
       enqueueTask(async () => {
-        for (const batch of splitIntoBatches(keys)) {
+        for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_QUERY)) {
           await database.removeMany(batch);
         }
       }),

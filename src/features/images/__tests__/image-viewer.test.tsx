@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
 import { openScreen } from "../../../../dev/testing/render-app";
@@ -57,6 +57,19 @@ test("opening one of 100 images downloads that image alone", async () => {
   expect(paths.filter((path) => path.startsWith("/images"))).toEqual([
     `/images/${backImage.id}`,
   ]);
+});
+
+test("Zoom in doubles the image's size", async () => {
+  const { user } = await openBackImage([backImage]);
+  const layout = { width: 384, height: 600 };
+
+  await user.press(getButton("Zoom in"));
+  const photo = screen.getByRole("img", { name: /^Image of/ });
+  await applyExternalChange(() =>
+    fireEvent(photo, "layout", { nativeEvent: { layout } }),
+  );
+
+  expect(photo).toHaveStyle({ width: 768, height: 1024 });
 });
 
 test("tags are saved with the image", async () => {

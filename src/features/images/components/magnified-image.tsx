@@ -6,7 +6,8 @@ import { AnnotatedImage } from "../../measurement/components/annotated-image";
 import { fitImage } from "../../measurement/domain/image-frame";
 import type { DatedImage } from "../domain/image-selection";
 
-const MAGNIFICATION = 2.5;
+// Android draws the annotations as one bitmap and crashes above 100 MB, which 2.5 reaches on a large tablet.
+const MAGNIFICATION = 2;
 
 interface MagnifiedImageProps {
   readonly image: DatedImage;

@@ -7,7 +7,7 @@ import { useTheme } from "../../../theme/use-theme";
 import type { AnglePoints } from "../domain/angle";
 import { buildAngleShape } from "../domain/angle-shape";
 import { buildGridPath, buildPlumbLinePath } from "../domain/guide-paths";
-import { type ImageFrame, projectPoint } from "../domain/image-frame";
+import { type ImageFrame, projectAnglePoints } from "../domain/image-frame";
 import { getPlumbLineX } from "../domain/markers";
 import { OutlinedPath } from "./outlined-path";
 
@@ -19,17 +19,10 @@ interface AngleDrawingProps {
   readonly frame: ImageFrame;
 }
 
-function AngleDrawing({
-  points: [start, vertex, end],
-  frame,
-}: AngleDrawingProps): ReactNode {
+function AngleDrawing({ points, frame }: AngleDrawingProps): ReactNode {
   const { colors } = useTheme();
   const { armsPath, sectorPath } = buildAngleShape(
-    [
-      projectPoint(start, frame),
-      projectPoint(vertex, frame),
-      projectPoint(end, frame),
-    ],
+    projectAnglePoints(points, frame),
     frame.width * SECTOR_RADIUS_RATIO,
   );
 

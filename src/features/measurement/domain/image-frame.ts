@@ -1,5 +1,6 @@
 import type { ImagePoint } from "../../../core/records/record-types";
 import type { ImageSize } from "../../../core/services/media-services";
+import type { AnglePoints } from "./angle";
 
 /** Where an image is drawn within a viewport, in screen points. */
 export interface ImageFrame extends ImageSize {
@@ -54,4 +55,15 @@ export function projectPoint(
   { left, top, scale }: ImageFrame,
 ): ImagePoint {
   return { x: left + x * scale, y: top + y * scale };
+}
+
+export function projectAnglePoints(
+  [start, vertex, end]: AnglePoints,
+  frame: ImageFrame,
+): AnglePoints {
+  return [
+    projectPoint(start, frame),
+    projectPoint(vertex, frame),
+    projectPoint(end, frame),
+  ];
 }

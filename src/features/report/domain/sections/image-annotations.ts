@@ -9,7 +9,7 @@ import { buildAngleShape } from "../../../measurement/domain/angle-shape";
 import { buildPlumbLinePath } from "../../../measurement/domain/guide-paths";
 import {
   type ImageFrame,
-  projectPoint,
+  projectAnglePoints,
 } from "../../../measurement/domain/image-frame";
 import { html, type Html } from "../html";
 import type { Block } from "../layout";
@@ -42,16 +42,9 @@ function renderOutlinedPath(
   </g>`;
 }
 
-function renderAngle(
-  [start, vertex, end]: AnglePoints,
-  frame: ImageFrame,
-): Html[] {
+function renderAngle(points: AnglePoints, frame: ImageFrame): Html[] {
   const { armsPath, sectorPath } = buildAngleShape(
-    [
-      projectPoint(start, frame),
-      projectPoint(vertex, frame),
-      projectPoint(end, frame),
-    ],
+    projectAnglePoints(points, frame),
     MAX_SECTOR_RADIUS,
   );
   return [
