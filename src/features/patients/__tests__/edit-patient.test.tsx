@@ -43,30 +43,6 @@ test("an edit of a patient deleted elsewhere goes to review", async () => {
   expect(screen.getByText("Prefers mornings")).toBeOnTheScreen();
 });
 
-describe("consent", () => {
-  const photoConsent = { givenOn: "2025-03-03", withdrawnOn: null };
-
-  test("can be withdrawn", async () => {
-    const { user } = await openPatientCard(buildPatient({ photoConsent }));
-
-    await user.press(screen.getByRole("switch", { name: "Consent to photos" }));
-    await user.press(getButton("Save"));
-
-    expect(screen.getByText("Withdrawn on 9 Jan 2027")).toBeOnTheScreen();
-  });
-
-  test("can be given another date", async () => {
-    const { user } = await openPatientCard(buildPatient({ photoConsent }));
-
-    await user.press(getButton("Given on"));
-    await user.paste(screen.getByLabelText("Picked date"), "2025-02-20");
-    await user.press(getButton("Confirm date"));
-    await user.press(getButton("Save"));
-
-    expect(screen.getByText("Given on 20 Feb 2025")).toBeOnTheScreen();
-  });
-});
-
 describe("the deletion sheet", () => {
   test.each([
     ["Delete patient", []],

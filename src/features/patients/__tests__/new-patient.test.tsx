@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildPatient } from "../../../../dev/fakes/row-factories";
+import { advanceTime } from "../../../../dev/testing/advance-time";
 import { getButton, startNewCard } from "./open-patient";
 
 test("every field of the card reaches the server", async () => {
@@ -99,6 +100,20 @@ test("going back asks before discarding typed text", async () => {
   await user.press(getButton("Keep editing"));
 
   expect(screen.getByLabelText("First name")).toHaveDisplayValue("Ana");
+});
+
+test("leaving the card during a slow save keeps the patient list", async () => {
+  const { user, services } = await startNewCard();
+  jest
+    .spyOn(services.keyValueStorage, "setMany")
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 1_000)));
+  await user.press(getButton("Save"));
+
+  await user.goBack();
+  await user.press(getButton("Discard changes"));
+  await advanceTime(1_000);
+
+  expect(screen.getByRole("tab", { name: "Patients" })).toBeOnTheScreen();
 });
 
 test("Save can be repeated after a failed storage write", async () => {

@@ -41,6 +41,17 @@ test("a device that cannot call says so", async () => {
   expect(screen.getByText("The call wasn’t started.")).toBeOnTheScreen();
 });
 
+test.each([
+  [null, "Given on 3 Mar 2025"],
+  ["2026-05-05", "Withdrawn on 5 May 2026"],
+])("consent withdrawn on %j reads %j", async (withdrawnOn, expectedText) => {
+  await openPatientDetail(
+    buildPatient({ photoConsent: { givenOn: "2025-03-03", withdrawnOn } }),
+  );
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test("long notes expand on request", async () => {
   const { user } = await openPatientDetail(
     buildPatient({ notes: "Runs daily. ".repeat(50) }),

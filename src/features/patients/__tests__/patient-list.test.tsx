@@ -3,10 +3,14 @@ import { RefreshControl } from "react-native";
 
 import {
   buildCycle,
+  buildListItem,
   buildPatient,
   buildSession,
 } from "../../../../dev/fakes/row-factories";
-import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import {
+  advanceTime,
+  applyExternalChange,
+} from "../../../../dev/testing/advance-time";
 import {
   renderSignedInApp,
   renderSignedOutApp,
@@ -97,6 +101,25 @@ test.each([
   expect(getListedNames()).toEqual([expectedName]);
 });
 
+test.each([
+  ["All 0", true, "All your patients are archived"],
+  ["In treatment 0", false, "Nobody is in treatment"],
+  ["Archived 0", false, "No archived patients"],
+])(
+  "the empty filter %j explains itself",
+  async (name, archived, expectedTitle) => {
+    const { user } = await renderSignedInApp({
+      rows: { patients: [buildPatient({ archived })] },
+    });
+
+    await user.press(screen.getByRole("radio", { name }));
+
+    expect(
+      screen.getByRole("heading", { name: expectedTitle }),
+    ).toBeOnTheScreen();
+  },
+);
+
 test("a cold start without a connection lists the stored patients", async () => {
   await renderSignedInApp({
     rows: buildPractice(),
@@ -124,18 +147,35 @@ test("pulling the list fetches a patient that live updates missed", async () => 
   expect(screen.getByText("Giulia Marchetti")).toBeOnTheScreen();
 });
 
-test("the first sync shows progress instead of the first-run state", async () => {
-  const { user, server } = await renderSignedOutApp();
-  const account = server.createAccount();
-  account.seedRows(buildPractice());
-  server.setFault({ type: "no-response", path: "/sync" });
+describe("the first sync", () => {
+  const PAGE_DELAY_MS = 100;
 
-  await user.paste(screen.getByLabelText("Email"), account.email);
-  await user.paste(screen.getByLabelText("Password"), account.password);
-  await user.press(screen.getByRole("button", { name: "Sign in" }));
+  async function startFirstSync(rows) {
+    const { user, server } = await renderSignedOutApp();
+    const account = server.createAccount();
+    account.seedRows(rows);
+    server.setFault({ type: "delay", delayMs: PAGE_DELAY_MS, path: "/sync" });
+    await user.paste(screen.getByLabelText("Email"), account.email);
+    await user.paste(screen.getByLabelText("Password"), account.password);
+    await user.press(screen.getByRole("button", { name: "Sign in" }));
+  }
 
-  expect(
-    screen.getByRole("progressbar", { name: "Downloading your records" }),
-  ).toBeOnTheScreen();
-  expect(screen.queryByText("No patients yet")).not.toBeOnTheScreen();
+  test("shows progress instead of the first-run state", async () => {
+    await startFirstSync(buildPractice());
+
+    expect(
+      screen.getByRole("progressbar", { name: "Downloading your records" }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText("No patients yet")).not.toBeOnTheScreen();
+  });
+
+  test("counts the records once the first page has given their total", async () => {
+    await startFirstSync({
+      listItems: Array.from({ length: 1_001 }, () => buildListItem()),
+    });
+
+    await advanceTime(PAGE_DELAY_MS);
+
+    expect(screen.getByText("1,000 of 1,001 records")).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,10 +9,11 @@ import type { Consent } from "../../../core/records/record-types";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { spacing } from "../../../theme/tokens";
 import {
-  changeConsent,
   type ConsentField,
   describeConsent,
+  getActiveConsentDate,
   isConsentActive,
+  withdrawConsent,
 } from "../domain/consent";
 import type { PatientCardForm } from "../hooks/use-patient-card-form";
 
@@ -35,6 +36,22 @@ export function ConsentSwitch({
     field: { value: consent, onChange },
   } = useController({ control: form.control, name });
   const isActive = isConsentActive(consent);
+  // The date outlasts the switch's off state, so switching off and on loses nothing.
+  const [givenOn, setGivenOn] = useState(
+    getActiveConsentDate(consent) ??
+      getActiveConsentDate(savedConsent) ??
+      today,
+  );
+
+  function giveConsent(date: string): void {
+    setGivenOn(date);
+    onChange({ givenOn: date, withdrawnOn: null });
+  }
+
+  function toggleConsent(isOn: boolean): void {
+    if (isOn) giveConsent(givenOn);
+    else onChange(withdrawConsent(savedConsent, givenOn, today));
+  }
 
   return (
     <>
@@ -44,15 +61,15 @@ export function ConsentSwitch({
           isActive ? undefined : describeConsent(consent, t, formatter)
         }
         isOn={isActive}
-        onChange={(isOn) => onChange(changeConsent(savedConsent, isOn, today))}
+        onChange={toggleConsent}
       />
-      {consent && isActive && (
+      {isActive && (
         <View style={styles.date}>
           <DateField
             label={t("consent.givenOn")}
-            value={consent.givenOn}
+            value={givenOn}
             maximumDate={today}
-            onChange={(givenOn) => onChange({ ...consent, givenOn })}
+            onChange={giveConsent}
           />
         </View>
       )}

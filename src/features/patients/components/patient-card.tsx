@@ -75,6 +75,8 @@ export function PatientCard({
       return;
     }
     await photoDraft.saveChange(patientId);
+    // If the card was closed during the save, `popTo` would replace the screen under it.
+    if (!navigation.isFocused()) return;
     allowExit();
     // For a new patient the detail is not in the stack, so it replaces the card.
     navigation.dispatch(StackActions.popTo("PatientDetail", { patientId }));

@@ -11,15 +11,20 @@ export function isConsentActive(consent: Consent | null): boolean {
   return consent !== null && consent.withdrawnOn === null;
 }
 
-/** Starts from `savedConsent`, so toggling twice in a form leaves the stored dates unchanged. */
-export function changeConsent(
+/** Returns the date on which `consent` was given, or null unless it is active. */
+export function getActiveConsentDate(consent: Consent | null): string | null {
+  return consent?.withdrawnOn === null ? consent.givenOn : null;
+}
+
+/** Only a saved, active consent can be withdrawn. Otherwise `savedConsent` is returned unchanged. */
+export function withdrawConsent(
   savedConsent: Consent | null,
-  isGiven: boolean,
+  givenOn: string,
   today: string,
 ): Consent | null {
-  if (isGiven === isConsentActive(savedConsent)) return savedConsent;
-  if (isGiven) return { givenOn: today, withdrawnOn: null };
-  return savedConsent && { ...savedConsent, withdrawnOn: today };
+  return isConsentActive(savedConsent)
+    ? { givenOn, withdrawnOn: today }
+    : savedConsent;
 }
 
 export function describeConsent(
