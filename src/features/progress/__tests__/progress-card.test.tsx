@@ -3,6 +3,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
+import { Path } from "react-native-svg";
 
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
 import {
@@ -25,6 +26,17 @@ async function renderCycle(sessionValues: SessionValues[]) {
   const { rows, ...params } = buildCycleRows(sessionValues);
   const app = await renderSignedInApp({ rows });
   await openScreen("CycleDetail", params);
+  return app;
+}
+
+/** Jest runs no layout, and the chart is drawn only once it has a width. */
+async function renderChart(sessionValues: SessionValues[]) {
+  const app = await renderCycle(sessionValues);
+  await applyExternalChange(() =>
+    fireEvent(screen.getByRole("img", { name: /^Pain/ }), "layout", {
+      nativeEvent: { layout: { width: 324 } },
+    }),
+  );
   return app;
 }
 
@@ -59,18 +71,45 @@ test("Previous values steps over a session without values", async () => {
 });
 
 test("a tap on the chart shows the nearest session's values", async () => {
-  await renderCycle(SESSIONS_WITH_GAP);
-  await applyExternalChange(() =>
-    fireEvent(screen.getByRole("img", { name: /^Pain/ }), "layout", {
-      nativeEvent: { layout: { width: 324 } },
-    }),
-  );
+  await renderChart(SESSIONS_WITH_GAP);
 
   await applyExternalChange(() =>
     fireGestureHandler(getByGestureTestId("chart-tap"), [{ x: 60 }]),
   );
 
   expect(screen.getByText("Session 1 · 5 Dec 2026")).toBeVisible();
+});
+
+test("a drag across the chart shows the values of the session where it ends", async () => {
+  await renderChart([9, 7, 5].map((nrs) => buildPainSession(nrs, 2)));
+
+  await applyExternalChange(() =>
+    fireGestureHandler(getByGestureTestId("chart-drag"), [
+      { x: 40 },
+      { x: 60 },
+      { x: 170 },
+    ]),
+  );
+
+  expect(screen.getByText("Pre 7 · Post 2")).toBeVisible();
+});
+
+test("a dashed line's view is not reused for a solid line", async () => {
+  const { user } = await renderChart([
+    { pre: { nrs: 4 }, post: { angleDeg: 60 } },
+  ]);
+  const dashedViews = screen
+    .UNSAFE_getAllByType(Path)
+    .filter(({ props }) => props.strokeDasharray)
+    .map(({ instance }) => instance);
+
+  await user.press(screen.getByRole("radio", { name: "Angle" }));
+
+  expect(
+    screen
+      .UNSAFE_getAllByType(Path)
+      .some(({ instance }) => dashedViews.includes(instance)),
+  ).toBe(false);
 });
 
 test("all values can be listed, newest first", async () => {

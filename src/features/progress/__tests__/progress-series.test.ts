@@ -67,6 +67,16 @@ describe("buildProgressSeries", () => {
     ]);
   });
 
+  test("a session without an angle does not change the order of the joints", () => {
+    const allSeries = buildAllSeries([
+      { pre: { angleDeg: 50 } },
+      { pre: { angleDeg: 60, angleJoint: "Hip flexion" } },
+      {},
+    ]);
+
+    expect(allSeries.map(({ joint }) => joint)).toEqual(["Hip flexion", ""]);
+  });
+
   test("Pre and Post of different joints never share a series", () => {
     const allSeries = buildAllSeries([
       {

@@ -51,7 +51,8 @@ export function ChartCanvas({
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onUpdate(selectNearestSession),
+      .onUpdate(selectNearestSession)
+      .withTestId("chart-drag"),
     Gesture.Tap()
       .runOnJS(true)
       .onStart(selectNearestSession)

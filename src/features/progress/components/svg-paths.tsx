@@ -13,7 +13,8 @@ export function SvgPaths({ paths }: SvgPathsProps): ReactNode {
 
   return paths.map((path, index) => (
     <Path
-      key={index}
+      // On iOS a path keeps its dashes when the prop is removed, so that change must remount it.
+      key={`${index}/${path.dashArray ?? "solid"}`}
       d={path.d}
       fill={path.fill ? colors[path.fill] : "none"}
       stroke={colors[path.stroke]}

@@ -10,6 +10,7 @@ import {
 } from "../../rebalancing/domain/angle-joint";
 import {
   comparePhases,
+  getMetricValue,
   type Metric,
   type PhaseComparison,
 } from "../../rebalancing/domain/compare-phases";
@@ -77,7 +78,9 @@ function buildScoliosisLines(
 /** Returns the spellings of each joint. Joints and spellings are ordered newest first. */
 function listJointSpellings(results: readonly SessionResult[]): string[][] {
   const labels = results.flatMap(({ phases }) =>
-    PHASES.map((phase) => getMeasuredJoint(phases, phase)),
+    PHASES.filter(
+      (phase) => getMetricValue(phases[phase], "angle") !== null,
+    ).map((phase) => getMeasuredJoint(phases, phase)),
   );
   return [...groupItems([...new Set(labels.reverse())], getJointKey).values()];
 }
