@@ -62,6 +62,23 @@ test("a test without incorrect postures counts zero", () => {
   expect(getRebalancingCounts([])).toEqual([0, 0, 0, 0]);
 });
 
+test("an archived position has a count only where a posture is marked in it", () => {
+  const archivedPositions = renamedStandardPositions.map((position) => ({
+    ...position,
+    archived: true,
+  }));
+  const prePostures = [
+    { positionId: SEATED_OPEN_ID, postureId: "forward-head" },
+  ];
+
+  expect(getRebalancingCounts(prePostures, archivedPositions)).toEqual([
+    null,
+    null,
+    null,
+    1,
+  ]);
+});
+
 test("a custom position with a standard name gives no counts", () => {
   const position = buildListItem({
     kind: "position",

@@ -3,6 +3,7 @@ import type {
   ListItem,
   Session,
 } from "../../../core/records/record-types";
+import { isActiveItem } from "../../lists/domain/list-items";
 import { STANDARD_POSITION_IDS } from "../../lists/domain/standard-lists";
 import { getFindings } from "../../retractions/domain/findings";
 import { type FamilyId, POSTURE_FAMILIES } from "./posture-families";
@@ -24,11 +25,11 @@ function countPosturesInPosition(
   const postureCount = postures.filter(
     (posture) => posture.positionId === positionId,
   ).length;
-  // A position that is not in the therapist's list was never tested.
-  const isListed = listItems.some(
-    ({ id, deleted }) => id === positionId && !deleted,
+  // The rebalancing card offers only active positions, so any other one was not tested.
+  const isActive = listItems.some(
+    (item) => item.id === positionId && isActiveItem(item),
   );
-  return postureCount > 0 || isListed ? postureCount : null;
+  return postureCount > 0 || isActive ? postureCount : null;
 }
 
 /** `prePostures` are the incorrect postures of the session's Pre, or null without that test. */

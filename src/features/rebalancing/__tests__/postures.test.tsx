@@ -173,6 +173,16 @@ describe("copying", () => {
     expect((await readSyncedPhases()).pre).toMatchObject(copiedValues);
   });
 
+  test("Same as last skips a session that tested only Post", async () => {
+    const { user, readSyncedPhases } = await renderRebalancing({
+      earlierSessions: [{ pre }, { post: { incorrectPostureIds: [HEAD] } }],
+    });
+
+    await user.press(getButton("Same as last"));
+
+    expect((await readSyncedPhases()).pre).toMatchObject(copiedValues);
+  });
+
   test("Same as last leaves archived postures out", async () => {
     const { user, readSyncedPhases } = await renderRebalancing({
       earlierSessions: [{ pre }],

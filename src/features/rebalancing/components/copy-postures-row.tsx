@@ -10,9 +10,10 @@ import type {
   IncorrectPosture,
   Phase,
 } from "../../../core/records/record-types";
+import { useFormatter } from "../../../i18n/use-formatter";
 import { spacing } from "../../../theme/tokens";
+import { describeSameAsLast } from "../../sessions/domain/same-as-last";
 import { useCopyAction } from "../../sessions/hooks/use-copy-action";
-import { useSameAsLast } from "../../sessions/hooks/use-same-as-last";
 import { getPostureKey } from "../domain/incorrect-postures";
 
 type Entries = readonly IncorrectPosture[];
@@ -31,28 +32,22 @@ export function CopyPosturesRow({
   entries,
   onSave,
 }: CopyPosturesRowProps): ReactNode {
-  const { t } = useTranslation(["rebalancing", "sessions"]);
+  const { t } = useTranslation(["sessions", "rebalancing"]);
+  const formatter = useFormatter();
   const label = t(
-    phase === "pre" ? "sessions:sameAsLast.action" : "postures.copyPre",
+    phase === "pre" ? "sameAsLast.action" : "rebalancing:postures.copyPre",
   );
-  const options = {
+  const message =
+    phase === "pre"
+      ? describeSameAsLast(source.date, entries, t, formatter)
+      : t("rebalancing:postures.copiedPre");
+  const action = useCopyAction<IncorrectPosture, Entries | null>({
+    label,
+    source: { items: source.items, message },
     currentItems: entries,
     getItemKey: getPostureKey,
     saveItems: onSave,
-  };
-  const actions = {
-    pre: useSameAsLast<IncorrectPosture, Entries | null>({
-      ...options,
-      source,
-    }),
-    post: useCopyAction<IncorrectPosture, Entries | null>({
-      ...options,
-      label,
-      message: t("postures.copiedPre"),
-      sourceItems: source.items,
-    }),
-  };
-  const action = actions[phase];
+  });
 
   return (
     <Touchable

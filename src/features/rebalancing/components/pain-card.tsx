@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginHorizontal: -spacing.xs - sizes.border,
   },
-  // Together these margins centre the thumb over each number.
+  // Together these margins centre the thumb over each score of a single row.
   track: { marginHorizontal: `${100 / SCORES.length / 2}%` },
   slider: { height: sizes.touchTarget, marginHorizontal: -THUMB_SIZE / 2 },
 });

@@ -21,14 +21,11 @@ interface PainScoresProps {
   readonly onChange: (score: number) => void;
 }
 
-/**
- * The slider's numbers as buttons. Each is as wide as its slider step, like a
- * keyboard key. Where that would be too narrow, they form two rows.
- */
+/** The slider's scores as buttons. On a phone, 11 touch targets need two rows. */
 export function PainScores({ value, onChange }: PainScoresProps): ReactNode {
   const { t } = useTranslation("rebalancing");
   const styles = useStyles();
-  const { isNarrow } = useLayout();
+  const { isWide } = useLayout();
 
   return (
     <View role="radiogroup" style={styles.scores}>
@@ -39,7 +36,7 @@ export function PainScores({ value, onChange }: PainScoresProps): ReactNode {
           aria-label={t("pain.score", { score, maximum: MAX_NRS })}
           aria-checked={score === value}
           onPress={() => onChange(score)}
-          style={isNarrow ? styles.wrappedTarget : styles.alignedTarget}
+          style={isWide ? styles.singleRowTarget : styles.wrappedTarget}
         >
           <View style={[styles.key, score === value && styles.selectedKey]}>
             <Text
@@ -57,7 +54,7 @@ export function PainScores({ value, onChange }: PainScoresProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   scores: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-  alignedTarget: { flex: 1, minWidth: 0 },
+  singleRowTarget: { flex: 1 },
   wrappedTarget: { width: `${Math.floor(100 / WRAPPED_COLUMN_COUNT)}%` },
   key: {
     flexGrow: 1,

@@ -40,6 +40,8 @@ export function RebalancingSummary({
         {METRICS.map((metric) => (
           <View
             key={metric}
+            // iOS flattens a view that has only a label, which drops the label.
+            collapsable={false}
             aria-label={comparison && describeChange(comparison[metric])}
             style={styles.metric}
           >

@@ -35,7 +35,11 @@ export function findReferencePhases(
           ...getPhases(id),
           date,
         }));
+  // Postures are copied from Pre alone, whereas a hint shows both phases.
+  const usedPhases = metric === "tests" ? (["pre"] as const) : PHASES;
   return candidates.find((candidate) =>
-    PHASES.some((phase) => getMetricValue(candidate[phase], metric) !== null),
+    usedPhases.some(
+      (phase) => getMetricValue(candidate[phase], metric) !== null,
+    ),
   );
 }

@@ -9,6 +9,7 @@ import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
+import { getButton } from "../../patients/__tests__/open-patient";
 
 const patient = buildPatient();
 const patientId = patient.id;
@@ -57,10 +58,6 @@ class BuenosAiresDate extends Date {
   getDate() {
     return new Date(this.getTime() - 3 * 3_600_000).getUTCDate();
   }
-}
-
-function getButton(name) {
-  return screen.getByRole("button", { name });
 }
 
 describe("Start session", () => {

@@ -1,7 +1,13 @@
 import type { Action } from "../../../components/text-button";
 import { useShowToast } from "../../../components/toast-provider";
 
-export interface CopyDestination<Item, CurrentItems> {
+interface CopyActionOptions<Item, CurrentItems> {
+  readonly label: string;
+  /** `message` is the text of the toast that offers Undo. */
+  readonly source?: {
+    readonly items: readonly Item[];
+    readonly message: string;
+  };
   /** Null for a test that is not recorded. */
   readonly currentItems: CurrentItems;
   /** Required when the items are objects. */
@@ -11,16 +17,6 @@ export interface CopyDestination<Item, CurrentItems> {
   ) => Promise<unknown>;
 }
 
-interface CopyActionOptions<Item, CurrentItems> extends CopyDestination<
-  Item,
-  CurrentItems
-> {
-  readonly label: string;
-  /** The text of the toast that offers Undo. */
-  readonly message: string;
-  readonly sourceItems: readonly Item[] | undefined;
-}
-
 function hasSameKeys(first: string[], second: string[]): boolean {
   return (
     first.length === second.length && first.every((key) => second.includes(key))
@@ -28,7 +24,7 @@ function hasSameKeys(first: string[], second: string[]): boolean {
 }
 
 /**
- * Returns the action that replaces `currentItems` with `sourceItems` and offers
+ * Returns the action that replaces `currentItems` with `source.items` and offers
  * Undo. Returns undefined when the action would change nothing.
  */
 export function useCopyAction<
@@ -36,25 +32,27 @@ export function useCopyAction<
   CurrentItems extends readonly Item[] | null,
 >({
   label,
-  message,
-  sourceItems,
+  source,
   currentItems,
   getItemKey = String,
   saveItems,
 }: CopyActionOptions<Item, CurrentItems>): Action | undefined {
   const showToast = useShowToast();
 
-  if (!sourceItems) return undefined;
+  if (!source) return undefined;
   const isAlreadyCopied =
     currentItems !== null &&
-    hasSameKeys(sourceItems.map(getItemKey), currentItems.map(getItemKey));
+    hasSameKeys(source.items.map(getItemKey), currentItems.map(getItemKey));
   if (isAlreadyCopied) return undefined;
 
   return {
     label,
     onPress() {
-      showToast({ message, onUndo: () => saveItems(currentItems) });
-      return saveItems(sourceItems);
+      showToast({
+        message: source.message,
+        onUndo: () => saveItems(currentItems),
+      });
+      return saveItems(source.items);
     },
   };
 }

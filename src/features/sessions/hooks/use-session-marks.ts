@@ -1,12 +1,16 @@
+import { useTranslation } from "react-i18next";
+
 import type { Action } from "../../../components/text-button";
 import { useRecordActions } from "../../../core/records/record-hooks";
 import type { Session } from "../../../core/records/record-types";
+import { useFormatter } from "../../../i18n/use-formatter";
+import { describeSameAsLast } from "../domain/same-as-last";
 import { getEarlierSessions } from "../domain/session-order";
 import {
   getSessionTarget,
   type SessionRecords,
 } from "../domain/session-records";
-import { useSameAsLast } from "./use-same-as-last";
+import { useCopyAction } from "./use-copy-action";
 
 /** The session fields that hold a set of ids. */
 type MarkField =
@@ -37,15 +41,23 @@ export function useCopyLastMarks(
   { sessions, session }: SessionRecords,
   field: MarkField,
 ): Action | undefined {
+  const { t } = useTranslation("sessions");
+  const formatter = useFormatter();
   const { updateRecord } = useRecordActions();
   const sourceSession = getEarlierSessions(sessions, session).find(
     (earlierSession) => earlierSession[field].length > 0,
   );
 
-  return useSameAsLast({
+  return useCopyAction({
+    label: t("sameAsLast.action"),
     source: sourceSession && {
-      date: sourceSession.date,
       items: sourceSession[field],
+      message: describeSameAsLast(
+        sourceSession.date,
+        session[field],
+        t,
+        formatter,
+      ),
     },
     currentItems: session[field],
     saveItems: (ids) =>
