@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import packageManifest from "../../../../package.json";
+import appManifest from "../../../../app.json";
 import { Logo } from "../../../components/logo";
 import { Text } from "../../../components/text";
 import { sizes, spacing } from "../../../theme/tokens";
@@ -14,7 +14,7 @@ export function AppVersion(): ReactNode {
     <View style={styles.version}>
       <Logo size={sizes.icon} />
       <Text variant="caption" color="textSecondary">
-        {t("version", { version: packageManifest.version })}
+        {t("version", { version: appManifest.version })}
       </Text>
     </View>
   );
