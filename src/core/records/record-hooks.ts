@@ -113,6 +113,12 @@ export function useListItems(): readonly ListItem[] {
   return useStore(store, ({ view }) => view["list-items"]);
 }
 
+/** For a callback that outlives its render. Causes no re-render. */
+export function useGetListItems(): () => readonly ListItem[] {
+  const { records } = useUserRuntime();
+  return () => records.getView(ACCOUNT_SCOPE)["list-items"];
+}
+
 /** Every field is empty until the user has saved a profile. */
 export function useProfile(): Profile {
   const { user, records } = useUserRuntime();

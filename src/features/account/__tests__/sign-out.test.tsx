@@ -1,11 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
+import {
+  buildConflict,
+  buildPatient,
+} from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { openScreen } from "../../../../dev/testing/render-app";
 import {
   disconnectDevice,
   pressButton,
   queryHeading,
 } from "../../auth/__tests__/form-steps";
+import { editOffline, importPhoto } from "../../review/__tests__/edit-offline";
 import {
   editSurgeryHistory,
   getStoredText,
@@ -45,6 +51,30 @@ test("the warning names an edit that the server refused", async () => {
   await pressButton(app.user, "Sign out");
 
   expect(screen.getByText("1 change to review")).toBeVisible();
+});
+
+test("the warning names an unsent image", async () => {
+  const app = await renderSettings();
+  await editOffline(app, (runtime) =>
+    importPhoto(app, runtime, app.patient.id),
+  );
+  await openScreen("Tabs", { screen: "Settings" });
+
+  await pressButton(app.user, "Sign out");
+
+  expect(screen.getByText("1 unsent image")).toBeVisible();
+});
+
+test("a conflict, which the server holds, causes no warning", async () => {
+  const patient = buildPatient();
+  const conflicts = [buildConflict({ recordId: patient.id })];
+  const { user } = await renderSettings({
+    rows: { patients: [patient], conflicts },
+  });
+
+  await pressButton(user, "Sign out");
+
+  expect(queryHeading("Sign out?")).toBeVisible();
 });
 
 test("the warning clears once the edit is sent", async () => {

@@ -1,6 +1,3 @@
-import type { QueueState } from "../../../core/queue/queue-storage";
-import type { ReviewItem } from "../../../core/review/review-items";
-
 const UNSENT_COUNT_KEYS = [
   "editCount",
   "imageCount",
@@ -12,19 +9,6 @@ type UnsentCountKey = (typeof UNSENT_COUNT_KEYS)[number];
 
 /** Counts what only this device holds. Conflicts are on the server, and do not count. */
 export type UnsentCounts = Readonly<Record<UnsentCountKey, number>>;
-
-export function countUnsentEntries(
-  queue: QueueState,
-  reviewItems: readonly ReviewItem[],
-  draftCount: number,
-): UnsentCounts {
-  return {
-    editCount: queue.writes.length,
-    imageCount: queue.uploads.length,
-    refusalCount: reviewItems.filter(({ type }) => type !== "conflict").length,
-    draftCount,
-  };
-}
 
 export function getNonZeroKeys(counts: UnsentCounts): UnsentCountKey[] {
   return UNSENT_COUNT_KEYS.filter((key) => counts[key] > 0);

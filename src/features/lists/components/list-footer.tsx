@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
-import ListPlus from "lucide-react-native/icons/list-plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +10,7 @@ import type { ListKind } from "../../../core/records/record-types";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { getArchivedItems } from "../domain/list-items";
 import { useStandardLists } from "../hooks/use-standard-lists";
+import { LoadStandardListsRow } from "./load-standard-lists-row";
 
 interface ListFooterProps {
   readonly kind: ListKind;
@@ -26,7 +26,7 @@ export function ListFooter({
   const navigation = useNavigation();
   const { formatDecimal } = useFormatter();
   const archivedCount = getArchivedItems(useListItems(), kind).length;
-  const { missingItemCount, loadAllLists } = useStandardLists();
+  const standardLists = useStandardLists();
 
   return (
     <ListCard>
@@ -38,14 +38,8 @@ export function ListFooter({
           onPress={() => navigation.navigate("ArchivedListItems", { kind })}
         />
       )}
-      {offersStandardLists && missingItemCount > 0 && (
-        <ListRow
-          icon={ListPlus}
-          title={t("standard.load")}
-          subtitle={t("standard.missing", { count: missingItemCount })}
-          hasChevron={false}
-          onPress={loadAllLists}
-        />
+      {offersStandardLists && standardLists.missingItemCount > 0 && (
+        <LoadStandardListsRow standardLists={standardLists} />
       )}
     </ListCard>
   );

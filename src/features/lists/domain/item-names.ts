@@ -7,7 +7,7 @@ import { getActiveItems, getArchivedItems } from "./list-items";
 
 export const ITEM_NAME_MAX_LENGTH = 60;
 
-export interface ItemFormValues {
+interface ItemFormValues {
   readonly name: string;
 }
 
@@ -28,7 +28,7 @@ export function findItemByName(
   return items.find((item) => normalizeText(item.name) === normalizedName);
 }
 
-function findNameError(
+export function findNameError(
   name: string,
   { items, kind, renamedItem, t }: NameContext,
 ): string | null {

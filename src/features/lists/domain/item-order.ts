@@ -3,7 +3,7 @@ import type { ListItem, ListKind } from "../../../core/records/record-types";
 /** The gap between neighbours, which lets most moves change one row. */
 const ORDER_STEP = 1024;
 
-export type OrderChange = Pick<ListItem, "id" | "order">;
+type OrderChange = Pick<ListItem, "id" | "order">;
 
 /** Returns the `order` that follows every item of `kind`. */
 export function getNextOrder(

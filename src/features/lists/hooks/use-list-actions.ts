@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { useShowToast } from "../../../components/toast-provider";
-import { useRecordActions } from "../../../core/records/record-hooks";
-import { createRecordId } from "../../../core/records/record-ids";
 import {
-  ACCOUNT_SCOPE,
-  type ListItem,
-  type ListKind,
-} from "../../../core/records/record-types";
+  useGetListItems,
+  useRecordActions,
+} from "../../../core/records/record-hooks";
+import { createRecordId } from "../../../core/records/record-ids";
+import type { ListItem, ListKind } from "../../../core/records/record-types";
 import { buildUpdate } from "../../../core/records/record-writes";
-import { useUserRuntime } from "../../../core/runtime-context";
 import { findItemByName } from "../domain/item-names";
 import { getNextOrder, planMove } from "../domain/item-order";
 import {
@@ -32,13 +30,9 @@ interface ListActions {
 export function useListActions(): ListActions {
   const { t } = useTranslation("lists");
   const actions = useRecordActions();
-  const { records } = useUserRuntime();
   const showToast = useShowToast();
-
   // Undo outlives the component that offered it, so rendered items could be stale.
-  function getListItems(): readonly ListItem[] {
-    return records.getView(ACCOUNT_SCOPE)["list-items"];
-  }
+  const getListItems = useGetListItems();
 
   async function restoreItem({ id, kind, name }: ListItem): Promise<void> {
     const activeItems = getActiveItems(getListItems(), kind);

@@ -20,7 +20,7 @@ import {
 import { findMissingStandardItems } from "../domain/missing-standard-items";
 import { getStandardItems } from "../domain/standard-lists";
 
-interface StandardLists {
+export interface StandardLists {
   readonly missingItemCount: number;
   /** Leaves alone every list that already has an item. */
   readonly loadEmptyLists: () => Promise<SaveResult>;

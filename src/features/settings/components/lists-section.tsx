@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Bone from "lucide-react-native/icons/bone";
 import ListChecks from "lucide-react-native/icons/list-checks";
-import ListPlus from "lucide-react-native/icons/list-plus";
 import PersonStanding from "lucide-react-native/icons/person-standing";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +10,7 @@ import { ListRow } from "../../../components/list-row";
 import { SectionHeader } from "../../../components/section-header";
 import { useListItems } from "../../../core/records/record-hooks";
 import { useFormatter } from "../../../i18n/use-formatter";
+import { LoadStandardListsRow } from "../../lists/components/load-standard-lists-row";
 import { getActiveItems, LIST_KINDS } from "../../lists/domain/list-items";
 import { useStandardLists } from "../../lists/hooks/use-standard-lists";
 
@@ -25,7 +25,7 @@ export function ListsSection(): ReactNode {
   const navigation = useNavigation();
   const { formatDecimal } = useFormatter();
   const items = useListItems();
-  const { missingItemCount, loadAllLists } = useStandardLists();
+  const standardLists = useStandardLists();
 
   return (
     <>
@@ -40,14 +40,8 @@ export function ListsSection(): ReactNode {
             onPress={() => navigation.navigate("Lists", { kind })}
           />
         ))}
-        {missingItemCount > 0 && (
-          <ListRow
-            icon={ListPlus}
-            title={t("standard.load")}
-            subtitle={t("standard.missing", { count: missingItemCount })}
-            hasChevron={false}
-            onPress={loadAllLists}
-          />
+        {standardLists.missingItemCount > 0 && (
+          <LoadStandardListsRow standardLists={standardLists} />
         )}
       </ListCard>
     </>
