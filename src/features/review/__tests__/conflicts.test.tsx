@@ -1,7 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
+import { Image } from "react-native";
 
 import {
   buildConflict,
+  buildImage,
+  buildListItem,
   buildMedicalHistory,
   buildPatient,
 } from "../../../../dev/fakes/row-factories";
@@ -61,6 +64,83 @@ test("each field keeps its chosen version", async () => {
     conflicts: [],
   });
   expect(screen.getByText("Nothing to review")).toBeOnTheScreen();
+});
+
+test("a version that repeats a name in its list cannot be kept", async () => {
+  const item = buildListItem({ name: "Low back" });
+  const conflict = buildConflict({
+    collection: "list-items",
+    recordId: item.id,
+    patientId: null,
+    discardedValues: { name: "lumbar" },
+  });
+  const { user } = await renderSignedInApp({
+    rows: {
+      listItems: [item, buildListItem({ name: "Lumbar" })],
+      conflicts: [conflict],
+    },
+  });
+  await openScreen("Review");
+
+  await user.press(screen.getByRole("radio", { name: /Other version/ }));
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "“Lumbar” is already in this list.",
+  );
+  expect(
+    screen.getByRole("button", { name: "Keep this version" }),
+  ).toBeDisabled();
+});
+
+describe("a profile photo that two devices changed", () => {
+  const { id: patientId } = buildPatient();
+  const currentPhoto = buildImage({ patientId });
+  const otherPhoto = buildImage({ patientId });
+
+  async function renderPhotoConflict() {
+    const app = await renderSignedInApp({
+      rows: {
+        patients: [
+          buildPatient({ id: patientId, photoKey: currentPhoto.storageKey }),
+        ],
+        images: [currentPhoto, otherPhoto],
+        conflicts: [
+          buildConflict({
+            recordId: patientId,
+            discardedValues: { photoKey: otherPhoto.storageKey },
+          }),
+        ],
+      },
+    });
+    await openScreen("Review");
+    await app.waitUntilSynced();
+    return app;
+  }
+
+  test("shows each version as its photo", async () => {
+    await renderPhotoConflict();
+
+    const uris = screen
+      .getAllByRole("radio")
+      .map((option) => within(option).UNSAFE_getByType(Image).props.source.uri);
+
+    expect(uris).toEqual([
+      expect.stringContaining(currentPhoto.id),
+      expect.stringContaining(otherPhoto.id),
+    ]);
+  });
+
+  test("becomes the chosen photo", async () => {
+    const { user, account, waitUntilSynced } = await renderPhotoConflict();
+
+    await user.press(screen.getByRole("radio", { name: /Other version/ }));
+    await user.press(screen.getByRole("button", { name: "Keep this version" }));
+    await waitUntilSynced();
+
+    expect(account.getRows().patients).toMatchObject([
+      { photoKey: otherPhoto.storageKey },
+    ]);
+  });
 });
 
 test("the patient list marks the patient and leads to the review list", async () => {

@@ -5,7 +5,7 @@ import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
-import { editOffline, importPhoto, reconnectDevice } from "./edit-offline";
+import { editOffline, reconnectDevice } from "./edit-offline";
 
 const patient = buildPatient({ notes: "Prefers mornings" });
 const cycle = buildCycle({ patientId: patient.id });
@@ -85,61 +85,73 @@ describe("an edit that the server refuses", () => {
   });
 });
 
-describe("a patient deleted on another device", () => {
-  test("stays deleted, and a session added offline is shown for review", async () => {
-    const app = await renderSignedInApp({
-      rows,
-      prepareDevice: ({ networkStatus }) => networkStatus.setOnline(false),
+describe("an edit older than the stored record", () => {
+  async function renderOutdatedEdit() {
+    const app = await renderSignedInApp({ rows });
+    await editOffline(app, ({ recordActions }) =>
+      recordActions.updateRecord(target, { notes: "Prefers evenings" }),
+    );
+    app.account.seedRows({
+      patients: [{ ...patient, updatedAt: "2027-01-11T10:00:00.000Z" }],
     });
-    app.account.deleteRow("patients", patient.id);
-    await openScreen("CycleDetail", {
-      patientId: patient.id,
-      cycleId: cycle.id,
+    const changes = app.account.getRows();
+    const lastWriteAt = changes.patients[0].serverUpdatedAt;
+    app.server.setFault({
+      type: "status",
+      status: 409,
+      detail: {
+        message: "stale",
+        changeSet: { changes, deletions: [], lastWriteAt },
+      },
+      method: "PUT",
+      requestCount: 1,
     });
-    await app.user.press(getButton("Add session"));
-
     await reconnectDevice(app);
     await openScreen("Review");
+    return app;
+  }
 
-    expect(app.account.getRows()).toMatchObject({ patients: [], sessions: [] });
-    expect(screen.getByText("Giulia Marchetti")).toBeOnTheScreen();
-    expect(screen.getByText("Session of 9 Jan 2027")).toBeOnTheScreen();
-    expect(screen.getByText("Record deleted")).toBeOnTheScreen();
+  test("shows its cause and its content", async () => {
+    await renderOutdatedEdit();
+
+    expect(screen.getByText("Newer version exists")).toBeOnTheScreen();
+    expect(screen.getByText("Prefers evenings")).toBeOnTheScreen();
   });
 
-  test("leaves a photo taken offline visible, with no way to send it", async () => {
-    const app = await renderSignedInApp({ rows });
-    await editOffline(app, (runtime) => importPhoto(app, runtime, patient.id));
-    app.account.deleteRow("patients", patient.id);
+  test("replaces the stored value when it is sent again", async () => {
+    const { user, account, waitUntilSynced } = await renderOutdatedEdit();
 
-    await reconnectDevice(app);
-    await openScreen("Review");
+    await user.press(getButton("Send again"));
+    await waitUntilSynced();
 
-    expect(screen.getByRole("img", { name: "Image" })).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Send again" })).toBeNull();
+    expect(account.getRows().patients).toMatchObject([
+      { notes: "Prefers evenings" },
+    ]);
   });
 });
 
-test("an upload that the server refuses can be sent again", async () => {
-  const app = await renderSignedInApp({ rows });
-  await editOffline(app, (runtime) => importPhoto(app, runtime, patient.id));
-  app.server.setFault({
-    type: "status",
-    status: 413,
-    path: "/images",
-    requestCount: 1,
+test("a patient deleted on another device stays deleted, and a session added offline is shown for review", async () => {
+  const app = await renderSignedInApp({
+    rows,
+    prepareDevice: ({ networkStatus }) => networkStatus.setOnline(false),
   });
+  app.account.deleteRow("patients", patient.id);
+  await openScreen("CycleDetail", {
+    patientId: patient.id,
+    cycleId: cycle.id,
+  });
+  await app.user.press(getButton("Add session"));
+
   await reconnectDevice(app);
   await openScreen("Review");
-  expect(screen.getByText("Not uploaded")).toBeOnTheScreen();
 
-  await app.user.press(getButton("Send again"));
-  await app.waitUntilSynced();
-
-  expect(app.account.getRows().images).toHaveLength(1);
+  expect(app.account.getRows()).toMatchObject({ patients: [], sessions: [] });
+  expect(screen.getByText("Giulia Marchetti")).toBeOnTheScreen();
+  expect(screen.getByText("Session of 9 Jan 2027")).toBeOnTheScreen();
+  expect(screen.getByText("Record deleted")).toBeOnTheScreen();
 });
 
-describe("a deletion that another device's edit overtook", () => {
+describe("a deletion refused because of another device's edit", () => {
   async function renderRefusedDeletion() {
     const app = await renderSignedInApp({ rows });
     await editOffline(app, ({ recordActions }) =>

@@ -8,7 +8,7 @@ import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
-import { editOffline, importPhoto } from "./edit-offline";
+import { editOffline, importPhoto, reconnectDevice } from "./edit-offline";
 
 const patient = buildPatient();
 const target = { collection: "patients", id: patient.id } as const;
@@ -34,6 +34,29 @@ test("unsent edits and images are counted separately", async () => {
   await openScreen("SyncStatus");
 
   expect(screen.root).toHaveTextContent(/Unsent edits2Unsent images1/);
+});
+
+test("a pending request is reported as Syncing", async () => {
+  const { user, server } = await renderSignedInApp();
+  await openScreen("SyncStatus");
+  server.setFault({ type: "no-response" });
+
+  await user.press(screen.getByRole("button", { name: "Sync now" }));
+
+  expect(screen.getByRole("heading", { name: "Syncing" })).toBeOnTheScreen();
+});
+
+test("an upload that awaits its retry is reported as Waiting to sync", async () => {
+  const app = await renderSignedInApp({ rows: { patients: [patient] } });
+  await editOffline(app, (runtime) => importPhoto(app, runtime, patient.id));
+  app.server.setFault({ type: "status", status: 500, path: "/images" });
+
+  await reconnectDevice(app);
+  await openScreen("SyncStatus");
+
+  expect(
+    screen.getByRole("heading", { name: "Waiting to sync" }),
+  ).toBeOnTheScreen();
 });
 
 test("a failed sync is reported", async () => {

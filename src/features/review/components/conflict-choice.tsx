@@ -1,6 +1,8 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { Banner } from "../../../components/banner";
 import { Button } from "../../../components/button";
 import { CheckMark } from "../../../components/checkbox-row";
 import { Text } from "../../../components/text";
@@ -9,6 +11,7 @@ import { useReviewActions } from "../../../core/review/review-hooks";
 import type { ConflictItem } from "../../../core/review/review-items";
 import { createThemedStyles } from "../../../theme/create-themed-styles";
 import { radii, sizes, spacing } from "../../../theme/tokens";
+import { findChoiceError } from "../domain/choice-error";
 import {
   describeValue,
   getFieldLabel,
@@ -35,14 +38,16 @@ export function ConflictChoice({
   const styles = useStyles();
   const actions = useReviewActions();
   const reportOutcome = useReportOutcome();
-  // Nothing is preselected: a double tap must not settle the card that takes this one's position.
+  // Nothing is preselected: a double tap must not resolve the card that takes this one's position.
   const [chosenSides, setChosenSides] = useState<SidesByField>({});
   const fieldNames = item.fields.map(({ field }) => field);
+  const restoredFields = fieldNames.filter(
+    (field) => chosenSides[field] === "discardedValue",
+  );
+  const isComplete = fieldNames.every((field) => field in chosenSides);
+  const error = findChoiceError(item, restoredFields, context);
 
   function saveChoice(): Promise<void> {
-    const restoredFields = fieldNames.filter(
-      (field) => chosenSides[field] === "discardedValue",
-    );
     return reportOutcome(
       actions.resolveConflict(item, restoredFields),
       "resolved",
@@ -91,9 +96,12 @@ export function ConflictChoice({
           </View>
         );
       })}
+      {error !== null && (
+        <Banner tone="danger" icon={CircleAlert} message={error} />
+      )}
       <Button
         label={t("conflict.save", { count: fieldNames.length })}
-        disabled={fieldNames.some((field) => !chosenSides[field])}
+        disabled={!isComplete || error !== null}
         onPress={saveChoice}
       />
     </>

@@ -1,3 +1,4 @@
+import Share from "lucide-react-native/icons/share";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +11,7 @@ import type {
   RefusedUploadItem,
 } from "../../../core/review/review-items";
 import { useReportOutcome } from "../hooks/use-report-outcome";
+import { useShareImage } from "../hooks/use-share-image";
 
 interface RefusalActionsProps {
   readonly item: RefusedEditItem | RefusedUploadItem;
@@ -23,14 +25,24 @@ export function RefusalActions({
   const { t } = useTranslation("review");
   const actions = useReviewActions();
   const reportOutcome = useReportOutcome();
+  const shareImage = useShareImage();
   const [isConfirming, setIsConfirming] = useState(false);
   const canCorrect = item.type === "refused-edit" && item.reason === "invalid";
   const canRetry = item.reason === "invalid" || item.reason === "outdated";
+  const canShare =
+    item.type === "refused-upload" && item.reason !== "file-missing";
 
   return (
     <>
       {canCorrect && onOpenRecord && (
         <Button label={t("actions.correct")} onPress={onOpenRecord} />
+      )}
+      {canShare && (
+        <Button
+          label={t("actions.shareImage")}
+          icon={Share}
+          onPress={() => shareImage(item.image)}
+        />
       )}
       <ButtonRow>
         {canRetry && (

@@ -2,7 +2,7 @@ import type { ReviewItem } from "../../../core/review/review-items";
 import type { StackParamList } from "../../../navigation/route-params";
 import { getFieldNames, getSessionId, getSubject } from "./review-subject";
 
-export type RecordRoute = {
+type RecordRoute = {
   [Name in keyof StackParamList]: {
     readonly name: Name;
     readonly params: StackParamList[Name];
