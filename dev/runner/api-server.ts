@@ -1,10 +1,6 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
 import { startApiProcess } from "./api-process";
 import { startWithRollback } from "./cleanup-stack";
-import { createTemporaryDatabase, migrateDatabase } from "./database";
+import { createTemporaryStorage, migrateDatabase } from "./database";
 import type { ReceivedEmail } from "./mail-sink";
 import { startMailSink } from "./mail-sink";
 import { findFreePort, getLoopbackUrl } from "./ports";
@@ -28,19 +24,17 @@ export function startTemporaryApiServer({
   workerCount = 1,
 } = {}): Promise<TemporaryApiServer> {
   return startWithRollback(async ({ addCleanup, runCleanups }) => {
-    const database = await createTemporaryDatabase();
-    addCleanup(database.drop);
-    await migrateDatabase(database.url);
-
-    const mediaDirectory = await mkdtemp(path.join(tmpdir(), "aplomb-media-"));
-    addCleanup(() => rm(mediaDirectory, { recursive: true, force: true }));
+    const { databaseUrl, mediaDirectory, deleteStorage } =
+      await createTemporaryStorage();
+    addCleanup(deleteStorage);
+    await migrateDatabase(databaseUrl);
 
     const receivedEmails: ReceivedEmail[] = [];
     const mailSink = await startMailSink((email) => receivedEmails.push(email));
     addCleanup(mailSink.stop);
 
     const options = {
-      databaseUrl: database.url,
+      databaseUrl,
       mediaDirectory,
       smtpPort: mailSink.port,
       port: await findFreePort(),
@@ -51,7 +45,7 @@ export function startTemporaryApiServer({
 
     return {
       baseUrl: getLoopbackUrl(options.port),
-      databaseUrl: database.url,
+      databaseUrl,
       mediaDirectory,
       receivedEmails,
       kill: () => apiProcess.kill(),

@@ -1,6 +1,8 @@
 """Create the database that DATABASE_URL names, unless it exists.
 
-With --temporary, drop it when standard input closes, which also happens when the parent crashes.
+With --temporary, also create a media directory and print its path. Delete both when standard input
+closes, which also happens when the parent crashes.
+
 This uses the server's driver because Node's drivers read a URL without a host as TCP, not as the
 local socket.
 """
@@ -8,6 +10,7 @@ local socket.
 import os
 import signal
 import sys
+from tempfile import TemporaryDirectory
 
 import psycopg
 from psycopg import sql
@@ -34,14 +37,15 @@ def drop_database() -> None:
         connection.execute(statement.format(sql.Identifier(DATABASE_NAME)))
 
 
-def provide_temporary_database() -> None:
+def provide_temporary_storage() -> None:
     # These signals reach the whole process group, and this process must outlive its parent.
     for signal_number in (signal.SIGHUP, signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, signal.SIG_IGN)
     create_database()
     try:
-        os.write(sys.stdout.fileno(), b"created\n")
-        sys.stdin.read()
+        with TemporaryDirectory(prefix="aplomb-media-") as media_directory:
+            os.write(sys.stdout.fileno(), os.fsencode(media_directory))
+            sys.stdin.read()
     finally:
         drop_database()
 
@@ -49,7 +53,7 @@ def provide_temporary_database() -> None:
 if __name__ == "__main__":
     try:
         if "--temporary" in sys.argv:
-            provide_temporary_database()
+            provide_temporary_storage()
         else:
             create_database()
     except psycopg.Error as error:

@@ -9,9 +9,10 @@ const CREATE_SCRIPT_PATH = path.join(__dirname, "create_database.py");
 // `URL` rejects valid libpq addresses such as postgresql://user@/name.
 const DATABASE_URL_PATTERN = /^(postgres(?:ql)?:\/\/[^/?]*\/)[^?]+/;
 
-interface TemporaryDatabase {
-  readonly url: string;
-  drop(): Promise<void>;
+interface TemporaryStorage {
+  readonly databaseUrl: string;
+  readonly mediaDirectory: string;
+  deleteStorage(): Promise<void>;
 }
 
 export function getDatabaseUrl(): string {
@@ -36,18 +37,22 @@ export async function migrateDatabase(url: string): Promise<void> {
   );
 }
 
-/** The database is dropped at the latest when this process ends, for any reason. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** The database and the directory are deleted at the latest when this process ends, for any reason. */
+export async function createTemporaryStorage(): Promise<TemporaryStorage> {
   const name = `aplomb_temporary_${randomBytes(6).toString("hex")}`;
   const url = getDatabaseUrl().replace(DATABASE_URL_PATTERN, `$1${name}`);
   const child = spawnPython([CREATE_SCRIPT_PATH, "--temporary"], {
     DATABASE_URL: url,
   });
   const completion = waitForSuccess(child);
-  await Promise.race([once(child.stdout, "data"), completion]);
+  const mediaDirectory = await new Promise<string>((resolve, reject) => {
+    child.stdout.setEncoding("utf8").once("data", resolve);
+    completion.catch(reject);
+  });
   return {
-    url,
-    async drop() {
+    databaseUrl: url,
+    mediaDirectory,
+    async deleteStorage() {
       child.stdin.end();
       await completion;
     },

@@ -1,5 +1,6 @@
 import { buildPatient } from "../../../fakes/row-factories";
-import { PASSWORD, waitUntil, type ContractApi } from "../support/contract-api";
+import { waitUntil } from "../../../testing/wait-until";
+import { PASSWORD, type ContractApi } from "../support/contract-api";
 import { storePatient } from "../support/stored-rows";
 
 export function describeLiveUpdates(api: ContractApi) {

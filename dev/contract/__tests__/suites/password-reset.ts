@@ -1,7 +1,7 @@
+import { waitUntil } from "../../../testing/wait-until";
 import {
   generateEmail,
   PASSWORD,
-  waitUntil,
   type ContractApi,
 } from "../support/contract-api";
 

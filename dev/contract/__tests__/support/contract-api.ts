@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
 
 import { zAuthResponse } from "../../../../src/core/api/generated/zod.gen";
 import { createTestClient } from "../../../fake-server/test-client";
+import { waitUntil } from "../../../testing/wait-until";
 import { createDevice } from "./device";
 import type { Target } from "./targets";
 
@@ -10,21 +10,11 @@ export const PASSWORD = "first-password";
 export const TIMESTAMP = expect.stringMatching(
   /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/,
 );
-const POLL_INTERVAL_MS = 10;
-const MAX_POLL_COUNT = 2000;
 
 export type ContractApi = ReturnType<typeof createContractApi>;
 
 export function generateEmail() {
   return `therapist-${randomUUID()}@example.com`;
-}
-
-export async function waitUntil(condition: () => boolean) {
-  for (let pollCount = 0; !condition(); pollCount += 1) {
-    if (pollCount === MAX_POLL_COUNT)
-      throw new Error(`condition is still false: ${condition}`);
-    await sleep(POLL_INTERVAL_MS);
-  }
 }
 
 export function createContractApi(getTarget: () => Target) {
