@@ -2,16 +2,16 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import sharp from "sharp";
 
 import { renderJpeg } from "../dev/demo-data/illustrations/render-jpeg";
+import { getButton } from "../dev/playwright/controls";
 import { test } from "../dev/playwright/fixtures";
+import { launchApp } from "../dev/playwright/launch-app";
 import {
   dragElement,
-  getButton,
   getThumbnails,
   launchWithImages,
   openMeasurement,
 } from "../dev/playwright/open-images";
 import { openColumn, openNewestSession } from "../dev/playwright/open-session";
-import { launchApp } from "../dev/playwright/launch-app";
 import { KNOWN_ANGLES, type KnownAngle } from "../dev/testing/known-angles";
 import type { ImagePoint } from "../src/core/records/record-types";
 

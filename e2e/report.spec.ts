@@ -1,7 +1,6 @@
 import { expect, type Page } from "@playwright/test";
-import axios from "axios";
 
-import { putRows } from "../dev/demo-data/seed-demo-account";
+import { putRows } from "../dev/demo-data/put-rows";
 import {
   buildCycle,
   buildMedicalHistory,
@@ -10,14 +9,15 @@ import {
   buildSession,
 } from "../dev/fakes/row-factories";
 import { registerAccount } from "../dev/playwright/accounts";
+import { createApiClient } from "../dev/playwright/api-client";
 import { enableCondition } from "../dev/playwright/conditions";
+import { getButton } from "../dev/playwright/controls";
 import { downloadAttachment, readPdf } from "../dev/playwright/documents";
 import { test } from "../dev/playwright/fixtures";
 import { createPhoto } from "../dev/playwright/image-picker";
 import { launchApp } from "../dev/playwright/launch-app";
-import { addImages, getButton } from "../dev/playwright/open-images";
+import { addImages } from "../dev/playwright/open-images";
 import { openCustomiseReport } from "../dev/playwright/open-report";
-import { getApiBaseUrl } from "../dev/playwright/preview-url";
 
 /** Opens Giulia Marchetti, who has one session with pain 8 in Pre and 4 in Post. */
 async function openSeededPatient(page: Page, sessionNotes = "Slept well") {
@@ -36,11 +36,7 @@ async function openSeededPatient(page: Page, sessionNotes = "Slept well") {
     notes: sessionNotes,
   });
   const parentIds = { patientId, sessionId: session.id };
-  const client = axios.create({
-    baseURL: getApiBaseUrl(),
-    headers: { Authorization: `Bearer ${account.token}` },
-  });
-  await putRows(client, [
+  await putRows(createApiClient(account), [
     { collection: "patients", row: patient },
     { collection: "cycles", row: cycle },
     { collection: "sessions", row: session },

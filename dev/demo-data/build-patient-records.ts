@@ -18,12 +18,7 @@ import {
 } from "./build-images";
 import { getListItemId } from "./demo-lists";
 import type { DemoCycle, DemoPatient, DemoSession } from "./demo-patient";
-import {
-  formatPastDate,
-  formatPastTimestamp,
-  getDemoId,
-  type DemoRow,
-} from "./demo-rows";
+import { formatPastDate, getDemoId, type DemoRow } from "./demo-rows";
 
 interface DemoRecords {
   /** Parents come before their children. */
@@ -71,7 +66,6 @@ function buildPhaseRecords(
     return buildRebalancingRecord({
       patientId: session.patientId,
       sessionId: session.id,
-      updatedAt: session.updatedAt,
       phase,
       incorrectPostureIds:
         postureCount === null ? null : postures.slice(0, postureCount),
@@ -91,7 +85,6 @@ function buildCycleRecords(
   const cycle = buildCycle({
     id: getDemoId(`${patientId}/cycle/${startDaysAgo}`),
     patientId,
-    updatedAt: formatPastTimestamp(startDaysAgo),
     startDate: formatPastDate(startDaysAgo),
     bodyAreaIds: demoCycle.bodyAreas.map((name) =>
       getListItemId("bodyArea", name),
@@ -111,7 +104,6 @@ function buildCycleRecords(
       id: getDemoId(`${cycle.id}/session/${daysAgo}`),
       patientId,
       cycleId: cycle.id,
-      updatedAt: formatPastTimestamp(daysAgo),
       date: formatPastDate(daysAgo),
     });
     rows.push({ collection: "sessions", row: session });
@@ -131,7 +123,6 @@ export function buildPatientRecords(demoPatient: DemoPatient): DemoRecords {
     ...demoPatient.details,
     ...buildConsents(demoPatient, firstVisitDaysAgo),
     id,
-    updatedAt: formatPastTimestamp(firstVisitDaysAgo),
     history: buildMedicalHistory(demoPatient.history),
     photoKey: portrait?.row.storageKey ?? null,
   });

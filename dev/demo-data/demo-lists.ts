@@ -1,69 +1,45 @@
 import type { ListItem } from "../../src/core/api/generated/types.gen";
 import { getStandardListItemId } from "../../src/core/records/record-ids";
+import { getStandardItems } from "../../src/features/lists/domain/standard-lists";
+import { createI18n } from "../../src/i18n/create-i18n";
+import type { lists } from "../../src/i18n/locales/en/lists";
 import { buildListItem } from "../fakes/row-factories";
 
 /** The therapist's own posture: archived, but still named by older sessions. */
 const ARCHIVED_POSTURE = "Locked knees";
 
-const ITEM_NAMES = {
-  position: [
-    "Standing, arms closed",
-    "Standing, arms open",
-    "Seated, arms closed",
-    "Seated, arms open",
-  ],
-  posture: [
-    "Forward head",
-    "Head tilted or turned",
-    "Raised shoulders",
-    "Rounded shoulders",
-    "Chest held in inspiration",
-    "Rounded upper back",
-    "Arched lower back",
-    "Tilted pelvis",
-    "Knees bent or misaligned",
-    "Feet rolled in or out",
-    ARCHIVED_POSTURE,
-  ],
-  bodyArea: [
-    "Head and jaw",
-    "Cervical",
-    "Thoracic",
-    "Lumbar",
-    "Whole spine",
-    "Chest and breathing",
-    "Shoulder",
-    "Elbow",
-    "Wrist and hand",
-    "Pelvis",
-    "Hip",
-    "Knee",
-    "Ankle and foot",
-  ],
-} as const;
+type StandardNames = typeof lists.standard.names;
 
-export type ItemName<Kind extends ListItem["kind"]> =
-  (typeof ITEM_NAMES)[Kind][number];
+export type ItemName =
+  StandardNames[keyof StandardNames] | typeof ARCHIVED_POSTURE;
 
-/** Returns the id that "Load standard GPR lists" gives the item, so that loading them adds no duplicate. */
-export function getListItemId<Kind extends ListItem["kind"]>(
-  kind: Kind,
-  name: ItemName<Kind>,
-): string {
-  const slug = name.toLowerCase().replace(/[^a-z]+/g, "-");
-  return getStandardListItemId(`${kind}:${slug}`);
+const t = createI18n("en").getFixedT(null, "lists");
+
+function buildStandardItems(kind: ListItem["kind"]): ListItem[] {
+  return getStandardItems(kind, t).map((item, order) =>
+    buildListItem({ ...item, order }),
+  );
 }
 
-export function buildDemoListItems(): ListItem[] {
-  return (["position", "posture", "bodyArea"] as const).flatMap((kind) =>
-    ITEM_NAMES[kind].map((name, order) =>
-      buildListItem({
-        id: getListItemId(kind, name),
-        kind,
-        name,
-        order,
-        archived: name === ARCHIVED_POSTURE,
-      }),
-    ),
+const STANDARD_POSTURES = buildStandardItems("posture");
+
+export const DEMO_LIST_ITEMS: readonly ListItem[] = [
+  ...buildStandardItems("position"),
+  ...buildStandardItems("bodyArea"),
+  ...STANDARD_POSTURES,
+  buildListItem({
+    id: getStandardListItemId("posture:locked-knees"),
+    kind: "posture",
+    name: ARCHIVED_POSTURE,
+    order: STANDARD_POSTURES.length,
+    archived: true,
+  }),
+];
+
+export function getListItemId(kind: ListItem["kind"], name: ItemName): string {
+  const listItem = DEMO_LIST_ITEMS.find(
+    (item) => item.kind === kind && item.name === name,
   );
+  if (!listItem) throw new Error(`name must be of kind ${kind}, got ${name}`);
+  return listItem.id;
 }

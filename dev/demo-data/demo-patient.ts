@@ -5,6 +5,9 @@ import type {
   RebalancingRecord,
   Session,
 } from "../../src/core/api/generated/types.gen";
+import type { FamilyId } from "../../src/features/gpr/domain/posture-families";
+import type { TREATMENT_POSTURE_IDS } from "../../src/features/gpr/domain/treatment-postures";
+import type { ExamCell } from "../../src/features/retractions/domain/exam-tables";
 import type { ItemName } from "./demo-lists";
 import type { Appearance } from "./illustrations/appearance";
 import type { ImageView } from "./illustrations/posture-photo";
@@ -20,7 +23,15 @@ export interface DemoPhoto {
   readonly isMeasured?: boolean;
 }
 
-export interface DemoSession extends Partial<Session> {
+/** The API accepts any string as an id, but the app shows only these. */
+interface SessionFields extends Partial<Session> {
+  readonly retractionCells?: ExamCell["id"][];
+  readonly photoFamilyIds?: FamilyId[];
+  readonly interviewFamilyIds?: FamilyId[];
+  readonly treatmentPostureIds?: typeof TREATMENT_POSTURE_IDS;
+}
+
+export interface DemoSession extends SessionFields {
   readonly daysAgo: number;
   readonly pain?: Measurement;
   readonly angleDeg?: Measurement;
@@ -30,18 +41,18 @@ export interface DemoSession extends Partial<Session> {
 }
 
 export interface DemoCycle extends Pick<Cycle, "status" | "historyText"> {
-  readonly bodyAreas: readonly ItemName<"bodyArea">[];
+  readonly bodyAreas: readonly ItemName[];
   readonly angleJoint: string;
   /** The most persistent posture comes first. */
   readonly incorrectPostures: readonly (readonly [
-    ItemName<"position">,
-    ItemName<"posture">,
+    position: ItemName,
+    posture: ItemName,
   ])[];
-  readonly sessionDefaults: Partial<Session>;
+  readonly sessionDefaults: SessionFields;
   readonly sessions: readonly DemoSession[];
 }
 
-/** An invented patient. Dates are relative to the day of the seed. */
+/** An invented patient. Dates are relative to the day of the latest seed. */
 export interface DemoPatient {
   readonly details: Partial<Patient> & Pick<Patient, "lastName">;
   readonly history: Partial<MedicalHistory>;

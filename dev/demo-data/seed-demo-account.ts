@@ -2,22 +2,18 @@ import axios, { type AxiosAdapter, type AxiosInstance } from "axios";
 
 import type {
   AuthResponse,
-  BatchPut,
-  BatchResponse,
   LoginRequest,
 } from "../../src/core/api/generated/types.gen";
-import { EMPTY_VALUES } from "../../src/core/records/empty-values";
 import { buildProfile } from "../fakes/row-factories";
 import { createNodeTransport } from "../runner/node-transport";
 import type { DemoImage } from "./build-images";
 import { buildPatientRecords } from "./build-patient-records";
 import { DEMO_CREDENTIALS } from "./demo-credentials";
-import { buildDemoListItems } from "./demo-lists";
+import { DEMO_LIST_ITEMS } from "./demo-lists";
 import { DEMO_PATIENTS, DEMO_PROFILE } from "./demo-practice";
 import type { DemoRow } from "./demo-rows";
 import { renderJpeg } from "./illustrations/render-jpeg";
-
-const MAX_BATCH_WRITE_COUNT = 200;
+import { isExpectedStatus, putRows } from "./put-rows";
 
 interface SeedOptions {
   readonly baseUrl: string;
@@ -40,39 +36,6 @@ async function registerOrLogIn(
   return login.status === 200 ? login.data : null;
 }
 
-export async function putRows(
-  client: AxiosInstance,
-  rows: readonly DemoRow[],
-): Promise<void> {
-  const pendingWrites = rows.map(({ collection, row }): BatchPut => ({
-    method: "put",
-    collection,
-    id: row.id,
-    idempotencyKey: `demo-${row.id}`,
-    body: {
-      ...row,
-      baseValues: collection === "images" ? EMPTY_VALUES.images : {},
-    },
-  }));
-  while (pendingWrites.length > 0) {
-    const writes = pendingWrites.splice(0, MAX_BATCH_WRITE_COUNT);
-    const { data } = await client.post<BatchResponse>("/sync", { writes });
-    const refusal = data.results.find(
-      ({ status }) => !isStoredOrDeleted(status),
-    );
-    if (refusal) {
-      throw new Error(
-        `demo row was refused with status ${refusal.status}: ${refusal.detail}`,
-      );
-    }
-  }
-}
-
-/** 410 means that the account's user deleted the record after an earlier seed. */
-function isStoredOrDeleted(status: number): boolean {
-  return status === 200 || status === 410;
-}
-
 async function uploadImage(
   client: AxiosInstance,
   { row, svg }: DemoImage,
@@ -88,12 +51,13 @@ async function uploadImage(
     new Blob([bytes], { type: "image/jpeg" }),
     row.storageKey,
   );
-  await client.post("/images", form, { validateStatus: isStoredOrDeleted });
+  await client.post("/images", form, { validateStatus: isExpectedStatus });
 }
 
 /**
  * Creates the account and its records. Running it again completes an
- * interrupted seed, and keeps whatever was edited or deleted since.
+ * interrupted seed and makes the dates relative to today. A record that was
+ * edited or deleted since stays as it is.
  */
 export async function seedDemoAccount({
   baseUrl,
@@ -111,7 +75,7 @@ export async function seedDemoAccount({
       collection: "profiles",
       row: buildProfile({ ...DEMO_PROFILE, id: auth.user.id }),
     },
-    ...buildDemoListItems().map((row): DemoRow => ({
+    ...DEMO_LIST_ITEMS.map((row): DemoRow => ({
       collection: "list-items",
       row,
     })),

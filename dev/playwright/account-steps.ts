@@ -1,14 +1,9 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import type { LoginRequest } from "../../src/core/api/generated";
+import { getField, pressButton } from "./controls";
 
-export function getField(page: Page, label: string): Locator {
-  return page.getByRole("textbox", { name: label, exact: true });
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
+export { getField, pressButton };
 
 export function openSettings(page: Page): Promise<void> {
   return page.getByRole("tab", { name: "Settings" }).click();

@@ -23,12 +23,16 @@ async function authenticate(
   return { ...credentials, ...auth };
 }
 
-/** Registers an account without records, under a unique address. */
-export function registerAccount(): Promise<Account> {
-  return authenticate("register", {
+export function generateCredentials(): LoginRequest {
+  return {
     email: `therapist.${randomBytes(4).toString("hex")}@example.com`,
     password: "correct horse battery",
-  });
+  };
+}
+
+/** Registers an account without records, under a unique address. */
+export function registerAccount(): Promise<Account> {
+  return authenticate("register", generateCredentials());
 }
 
 /** Registers an account with its own copy of the demo records. */

@@ -2,13 +2,12 @@ import { expect, type Locator, type Page } from "@playwright/test";
 
 import { seedCycle } from "../screenshots/seed-cycle";
 import { type Account, registerAccount } from "./accounts";
+import { getButton } from "./controls";
 import { pickImages } from "./image-picker";
 import { launchApp } from "./launch-app";
 import { openNewestSession } from "./open-session";
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
+export { getButton };
 
 export function getThumbnails(page: Page): Locator {
   return page.getByRole("button", { name: /^Image of/ });

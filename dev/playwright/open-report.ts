@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { getButton } from "./open-images";
+import { getButton } from "./controls";
 
 /** Goes from a patient's screen to the options of their report. */
 export async function openCustomiseReport(page: Page): Promise<void> {

@@ -1,8 +1,6 @@
-import axios from "axios";
-
 import type { SyncPage } from "../../src/core/api/generated";
 import type { Account } from "./accounts";
-import { getApiBaseUrl } from "./preview-url";
+import { createApiClient } from "./api-client";
 
 interface ImageClient {
   readonly fetchIds: () => Promise<string[]>;
@@ -11,9 +9,8 @@ interface ImageClient {
 }
 
 /** Reaches the account's images on the server, as another device would. */
-export function createImageClient({ token }: Account): ImageClient {
-  const headers = { Authorization: `Bearer ${token}` };
-  const client = axios.create({ baseURL: getApiBaseUrl(), headers });
+export function createImageClient(account: Account): ImageClient {
+  const client = createApiClient(account);
 
   return {
     async fetchIds() {

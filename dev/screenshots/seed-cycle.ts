@@ -1,8 +1,6 @@
-import axios from "axios";
-
 import type { RebalancingRecord } from "../../src/core/api/generated";
 import { type DemoRow, formatPastDate } from "../demo-data/demo-rows";
-import { putRows } from "../demo-data/seed-demo-account";
+import { putRows } from "../demo-data/put-rows";
 import {
   buildCycle,
   buildListItem,
@@ -11,13 +9,13 @@ import {
   buildSession,
 } from "../fakes/row-factories";
 import type { Account } from "../playwright/accounts";
-import { getApiBaseUrl } from "../playwright/preview-url";
+import { createApiClient } from "../playwright/api-client";
 
 export type SessionMeasurements = readonly Partial<RebalancingRecord>[];
 
 /** Adds Giulia Marchetti with one cycle of weekly `sessions` that ends today. */
 export async function seedCycle(
-  { token }: Account,
+  account: Account,
   sessions: readonly SessionMeasurements[],
 ): Promise<void> {
   function getDate(index: number): string {
@@ -49,11 +47,7 @@ export async function seedCycle(
       })),
     ];
   });
-  const client = axios.create({
-    baseURL: getApiBaseUrl(),
-    headers: { Authorization: `Bearer ${token}` },
-  });
-  await putRows(client, [
+  await putRows(createApiClient(account), [
     { collection: "list-items", row: bodyArea },
     { collection: "patients", row: patient },
     { collection: "cycles", row: cycle },

@@ -1,5 +1,3 @@
-import { format } from "date-fns/format";
-
 import { createFakeServer } from "../../fake-server/fake-server";
 import { DEMO_CREDENTIALS } from "../demo-credentials";
 import { seedDemoAccount } from "../seed-demo-account";
@@ -11,12 +9,27 @@ async function seedFakeServer(server = createFakeServer()) {
   return { server, account, rows: account.getRows() };
 }
 
-test("the account has twelve patients and two sessions today", async () => {
-  const { rows } = await seedFakeServer();
-  const today = format(new Date(), "yyyy-MM-dd");
+function listSessionIds({ sessions }, sessionDate) {
+  return sessions
+    .filter(({ date }) => date === sessionDate)
+    .map(({ id }) => id);
+}
 
-  expect(rows.patients).toHaveLength(12);
-  expect(rows.sessions.filter(({ date }) => date === today)).toHaveLength(2);
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date("2027-01-09T12:00"),
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
+});
+
+test("the account has twelve patients", async () => {
+  expect((await seedFakeServer()).rows.patients).toHaveLength(12);
+});
+
+test("two sessions are dated today", async () => {
+  const { rows } = await seedFakeServer();
+
+  expect(listSessionIds(rows, "2027-01-09")).toHaveLength(2);
 });
 
 test("every photoKey names an uploaded image", async () => {
@@ -52,13 +65,45 @@ test("the archived posture is still in use", async () => {
   expect(postures.map(({ postureId }) => postureId)).toContain(archivedItem.id);
 });
 
-test("a second seed keeps edits and deletions", async () => {
-  const { server, account, rows } = await seedFakeServer();
-  account.deleteRow("patients", rows.patients[0].id);
-  account.seedRows({ patients: [{ ...rows.patients[1], notes: "Edited" }] });
-  const expectedRows = account.getRows();
+test("a second seed on the same day changes nothing", async () => {
+  const { server, rows } = await seedFakeServer();
 
-  expect((await seedFakeServer(server)).rows).toEqual(expectedRows);
+  expect((await seedFakeServer(server)).rows).toEqual(rows);
+});
+
+describe("a seed on a later day", () => {
+  async function seedOnLaterDay(server) {
+    jest.setSystemTime(new Date("2027-03-01T12:00"));
+    return (await seedFakeServer(server)).rows;
+  }
+
+  test("moves today's sessions to that day", async () => {
+    const { server, rows } = await seedFakeServer();
+
+    expect(listSessionIds(await seedOnLaterDay(server), "2027-03-01")).toEqual(
+      listSessionIds(rows, "2027-01-09"),
+    );
+  });
+
+  test("keeps an edited record, without a conflict", async () => {
+    const { server, account, rows } = await seedFakeServer();
+    const updatedAt = new Date().toISOString();
+    account.seedRows({
+      patients: [{ ...rows.patients[0], notes: "Edited", updatedAt }],
+    });
+
+    const { patients, conflicts } = await seedOnLaterDay(server);
+
+    expect(patients.map(({ notes }) => notes)).toContain("Edited");
+    expect(conflicts).toEqual([]);
+  });
+
+  test("does not restore a deleted patient", async () => {
+    const { server, account, rows } = await seedFakeServer();
+    account.deleteRow("patients", rows.patients[0].id);
+
+    expect((await seedOnLaterDay(server)).patients).toHaveLength(11);
+  });
 });
 
 test("an account whose password was changed is left alone", async () => {
