@@ -8,7 +8,7 @@ import type {
 import * as schemas from "../../../src/core/api/generated/zod.gen";
 import type { Fields, RecordKey } from "../server-state";
 
-export type WriteBody = Fields &
+type WriteBody = Fields &
   Pick<
     ProfileWrite,
     "id" | "updatedAt" | "baseValues" | "cachedServerUpdatedAt"
@@ -71,7 +71,7 @@ export const PARENT_FIELDS = [
   { field: "patientId", collection: "patients" },
 ] as const;
 
-export interface ParentReference extends RecordKey {
+interface ParentReference extends RecordKey {
   readonly field: string;
 }
 

@@ -16,7 +16,7 @@ export interface IncomingRow {
   readonly cachedServerUpdatedAt: string | null;
 }
 
-export type MergeResult =
+type MergeResult =
   | { readonly status: "stale" }
   | {
       readonly status: "merged";
