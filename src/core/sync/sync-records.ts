@@ -1,5 +1,5 @@
 import { parseRestoreNotice } from "../api/error-responses";
-import { pullNextPage } from "./pull-changes";
+import { pullNextPages } from "./pull-changes";
 import { pushNextBatch } from "./push-writes";
 import { recoverFromRestore } from "./recover-from-restore";
 import { settleEntries } from "./settle-entries";
@@ -13,6 +13,7 @@ export async function syncRecords(context: SyncContext): Promise<void> {
   const { queue, checkpoint } = context;
   const hasWrites = (): boolean => queue.store.getState().writes.length > 0;
   let needsPull = true;
+  let pulledPageCount = 0;
   let hasRecovered = false;
 
   while (needsPull || hasWrites()) {
@@ -22,7 +23,9 @@ export async function syncRecords(context: SyncContext): Promise<void> {
         needsPull = true;
         await pushNextBatch(context);
       } else {
-        needsPull = (await pullNextPage(context)).hasMore;
+        const result = await pullNextPages(context, pulledPageCount);
+        needsPull = result.hasMore;
+        pulledPageCount += result.pageCount;
         if (!needsPull) await settleEntries(context);
       }
     } catch (error) {
