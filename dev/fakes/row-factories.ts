@@ -10,7 +10,6 @@ import type {
   Scoliosis,
   Session,
 } from "../../src/core/api/generated/types.gen";
-import { EMPTY_VALUES } from "../../src/core/records/empty-values";
 import { getRebalancingRecordId } from "../../src/core/records/record-ids";
 import { createIdSequence } from "../fake-server/id-sequence";
 
@@ -38,15 +37,33 @@ function buildMetadata(): RowMetadata {
 export function buildMedicalHistory(
   overrides: Partial<MedicalHistory> = {},
 ): MedicalHistory {
-  return { ...EMPTY_VALUES.patients.history, ...overrides };
+  return {
+    pathologies: "",
+    surgery: "",
+    trauma: "",
+    medication: "",
+    lifestyle: "",
+    ...overrides,
+  };
 }
 
 export function buildPatient(overrides: Partial<Patient> = {}): Patient {
   return {
     ...buildMetadata(),
-    ...EMPTY_VALUES.patients,
     firstName: "Giulia",
     lastName: "Marchetti",
+    birthDate: null,
+    sex: null,
+    phone: "",
+    email: "",
+    occupation: "",
+    notes: "",
+    photoKey: null,
+    history: buildMedicalHistory(),
+    precautions: "",
+    archived: false,
+    recordsConsent: null,
+    photoConsent: null,
     ...overrides,
   };
 }
@@ -54,9 +71,11 @@ export function buildPatient(overrides: Partial<Patient> = {}): Patient {
 export function buildCycle(overrides: Partial<Cycle> = {}): Cycle {
   return {
     ...buildMetadata(),
-    ...EMPTY_VALUES.cycles,
     patientId: generateId(),
     startDate: DEFAULT_DATE,
+    bodyAreaIds: [],
+    historyText: "",
+    status: "open",
     ...overrides,
   };
 }
@@ -77,10 +96,18 @@ export function buildScoliosis(overrides: Partial<Scoliosis> = {}): Scoliosis {
 export function buildSession(overrides: Partial<Session> = {}): Session {
   return {
     ...buildMetadata(),
-    ...EMPTY_VALUES.sessions,
     patientId: generateId(),
     cycleId: generateId(),
     date: DEFAULT_DATE,
+    gprOverview: "",
+    scoliosisEnabled: false,
+    scoliosis: null,
+    retractionCells: [],
+    notes: "",
+    photoFamilyIds: [],
+    interviewFamilyIds: [],
+    treatmentPostureIds: [],
+    homeExercises: "",
     ...overrides,
   };
 }
@@ -91,11 +118,14 @@ export function buildRebalancingRecord(
   const { sessionId = generateId(), phase = "pre" } = overrides;
   return {
     ...buildMetadata(),
-    ...EMPTY_VALUES["rebalancing-records"],
     id: getRebalancingRecordId(sessionId, phase),
     patientId: generateId(),
     sessionId,
     phase,
+    incorrectPostureIds: null,
+    nrs: null,
+    angleDeg: null,
+    angleJoint: "",
     ...overrides,
   };
 }
@@ -104,13 +134,16 @@ export function buildImage(overrides: Partial<Image> = {}): Image {
   const metadata = buildMetadata();
   return {
     ...metadata,
-    ...EMPTY_VALUES.images,
     patientId: generateId(),
     sessionId: null,
     storageKey: `${overrides.id ?? metadata.id}.jpg`,
     width: 1536,
     height: 2048,
     takenAt: DEFAULT_TIMESTAMP,
+    view: null,
+    phase: null,
+    anglePoints: null,
+    plumbLineX: null,
     ...overrides,
   };
 }
@@ -118,16 +151,27 @@ export function buildImage(overrides: Partial<Image> = {}): Image {
 export function buildListItem(overrides: Partial<ListItem> = {}): ListItem {
   return {
     ...buildMetadata(),
-    ...EMPTY_VALUES["list-items"],
     kind: "bodyArea",
     name: "Lumbar",
+    order: 0,
+    archived: false,
+    deleted: false,
     ...overrides,
   };
 }
 
 /** The server accepts a profile only when its `id` is the user's. */
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
-  return { ...buildMetadata(), ...EMPTY_VALUES.profiles, ...overrides };
+  return {
+    ...buildMetadata(),
+    name: "",
+    practiceName: "",
+    registrationNumber: "",
+    phone: "",
+    email: "",
+    address: "",
+    ...overrides,
+  };
 }
 
 export function buildConflict(overrides: Partial<Conflict> = {}): Conflict {
