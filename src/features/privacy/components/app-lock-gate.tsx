@@ -15,10 +15,11 @@ import { useVerification } from "./verification-provider";
 function SignedInGate({ children }: PropsWithChildren): ReactNode {
   const [setting] = usePreference(LOCK_SETTING);
   const { isVerified, backgroundStartMs } = useVerification();
+  const isInBackground = backgroundStartMs !== null;
   // A resumed app draws its last frame before any code runs, so the cover goes up on leaving.
-  const isCovered =
-    setting === "enabled" && (!isVerified || backgroundStartMs !== null);
-  const services = useDeferredSharing(isCovered);
+  const isCovered = setting === "enabled" && (!isVerified || isInBackground);
+  // Android ignores a request to share from the background, with or without the lock.
+  const services = useDeferredSharing(isCovered || isInBackground);
 
   useLayoutEffect(() => {
     if (isCovered) Keyboard.dismiss();
