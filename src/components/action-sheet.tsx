@@ -6,7 +6,7 @@ import { ListRow } from "./list-row";
 import { Sheet } from "./sheet";
 import type { PressHandler } from "./use-async-press";
 
-export interface SheetAction {
+interface SheetAction {
   readonly label: string;
   readonly icon: LucideIcon;
   readonly onPress: PressHandler;

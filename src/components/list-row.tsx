@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useLayout } from "../theme/use-layout";
@@ -36,6 +37,7 @@ export function ListRow({
   hasChevron = onPress !== undefined,
   isDestructive = false,
 }: ListRowProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { isCompact } = useLayout();
   const { isPending, handlePress } = useAsyncPress(() => onPress?.());
@@ -60,18 +62,20 @@ export function ListRow({
         {isCompact && detail}
       </RowText>
       {!isCompact && detail && <View style={styles.detail}>{detail}</View>}
-      {isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {/* Not aria-busy: Android would keep "busy" as the name of a row without aria-label. */}
+      {isPending && (
+        <ActivityIndicator
+          accessibilityLabel={t("status.loading")}
+          color={colors.primary}
+        />
+      )}
       {!isPending && hasChevron && <Icon icon={ChevronRight} />}
     </>
   );
 
   if (!onPress) return <View style={rowStyles.row}>{content}</View>;
   return (
-    <Touchable
-      aria-busy={isPending}
-      onPress={handlePress}
-      style={rowStyles.row}
-    >
+    <Touchable onPress={handlePress} style={rowStyles.row}>
       {content}
     </Touchable>
   );

@@ -24,7 +24,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 
   return (
     <SetOverlaysContext value={setOverlays}>
-      {/* Without collapsable, toggling aria-hidden would re-parent the native screens. */}
+      {/* Without collapsable, toggling aria-hidden would re-parent the native views. */}
       <View
         collapsable={false}
         aria-hidden={layers.length > 0}
@@ -35,6 +35,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
       {layers.map(([id, content], index) => (
         <View
           key={id}
+          collapsable={false}
           aria-hidden={index < layers.length - 1}
           style={StyleSheet.absoluteFill}
         >

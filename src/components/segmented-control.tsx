@@ -5,6 +5,7 @@ import { createThemedStyles } from "../theme/create-themed-styles";
 import { radii, sizes, spacing } from "../theme/tokens";
 import type { Choice } from "./choice-chips";
 import { CountPill } from "./count-pill";
+import { TabList } from "./tab-list";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -32,7 +33,7 @@ export function SegmentedControl<Value extends string>({
   const minWidth = `${EQUAL_SHARE_PERCENT / options.length}%` as const;
 
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -57,7 +58,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,6 +1,8 @@
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { durationsMs, radii, sizes, spacing } from "../theme/tokens";
@@ -19,6 +21,7 @@ interface ToastOutletProps {
 export function ToastOutlet({ bottomOffset }: ToastOutletProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { paddingHorizontal } = useContentPadding(sizes.sheetWidth);
   const toast = use(CurrentToastContext);
   const showToast = useShowToast();
@@ -32,27 +35,32 @@ export function ToastOutlet({ bottomOffset }: ToastOutletProps): ReactNode {
   };
 
   return (
-    <Animated.View entering={ENTERING} style={[styles.toast, position]}>
-      <Text role="status" color="onEmphasis" style={styles.message}>
-        {message}
-      </Text>
-      {onUndo && (
-        <TextButton
-          label={t("actions.undo")}
-          color="emphasisAccent"
-          onPress={() => {
-            showToast(null);
-            return onUndo();
-          }}
-        />
-      )}
-    </Animated.View>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, position]}
+    >
+      <Animated.View entering={ENTERING} style={styles.toast}>
+        <Text role="status" color="onEmphasis" style={styles.message}>
+          {message}
+        </Text>
+        {onUndo && (
+          <TextButton
+            label={t("actions.undo")}
+            color="emphasisAccent"
+            onPress={() => {
+              showToast(null);
+              return onUndo();
+            }}
+          />
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: "absolute" },
   toast: {
-    position: "absolute",
     minHeight: sizes.button,
     flexDirection: "row",
     alignItems: "center",

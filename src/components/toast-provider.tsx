@@ -1,7 +1,9 @@
 import {
   createContext,
+  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
+  type SetStateAction,
   use,
   useEffect,
   useState,
@@ -18,11 +20,10 @@ interface Toast {
   readonly onUndo?: PressHandler;
 }
 
-/** Replaces the current toast. Null dismisses it. */
-type ShowToast = (toast: Toast | null) => void;
+type SetToast = Dispatch<SetStateAction<Toast | null>>;
 
 export const CurrentToastContext = createContext<Toast | null>(null);
-const ShowToastContext = createContext<ShowToast | null>(null);
+const SetToastContext = createContext<SetToast | null>(null);
 
 /** Holds the toast across navigation. The focused `Screen` draws it. */
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
@@ -37,16 +38,27 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   }, [toast]);
 
   return (
-    <ShowToastContext value={setToast}>
+    <SetToastContext value={setToast}>
       <CurrentToastContext value={toast}>{children}</CurrentToastContext>
-    </ShowToastContext>
+    </SetToastContext>
   );
 }
 
-export function useShowToast(): ShowToast {
-  const showToast = use(ShowToastContext);
-  if (showToast === null) {
-    throw new Error("useShowToast must be called inside ToastProvider");
+function useSetToast(): SetToast {
+  const setToast = use(SetToastContext);
+  if (setToast === null) {
+    throw new Error("toast hooks must be called inside ToastProvider");
   }
-  return showToast;
+  return setToast;
+}
+
+/** Returns a function that replaces the current toast. Null dismisses it. */
+export function useShowToast(): (toast: Toast | null) => void {
+  return useSetToast();
+}
+
+/** Returns a function that dismisses the current toast if it offers Undo. */
+export function useDismissUndo(): () => void {
+  const setToast = useSetToast();
+  return () => setToast((toast) => (toast?.onUndo ? null : toast));
 }

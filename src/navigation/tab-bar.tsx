@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "../components/icon";
+import { TabList } from "../components/tab-list";
 import { Text } from "../components/text";
 import { Touchable } from "../components/touchable";
 import { useContentPadding } from "../components/use-content-padding";
@@ -39,8 +40,7 @@ export function TabBar({
   }
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[
         styles.bar,
         {
@@ -78,7 +78,7 @@ export function TabBar({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
