@@ -22,9 +22,8 @@ test.each([
     );
 
     const error = findChoiceError(
-      { recordId: item.id, fields },
-      Object.keys(discardedValues),
-      buildDescriptionContext({ listItems }),
+      fields,
+      buildDescriptionContext({ listItems, recordId: item.id }),
     );
 
     expect(error).toBe(expectedError);

@@ -42,7 +42,7 @@ test("both versions are shown as selectable text", async () => {
 test("every field needs a choice", async () => {
   const { user } = await renderConflict();
 
-  await user.press(screen.getByRole("radio", { name: /Prefers mornings/ }));
+  await user.press(screen.getByRole("radio", { name: /Prefers mornings$/ }));
 
   expect(
     screen.getByRole("button", { name: "Keep these versions" }),
@@ -52,8 +52,8 @@ test("every field needs a choice", async () => {
 test("each field keeps its chosen version", async () => {
   const { user, account, waitUntilSynced } = await renderConflict();
 
-  await user.press(screen.getByRole("radio", { name: /Prefers mornings/ }));
-  await user.press(screen.getByRole("radio", { name: /Caesarean section/ }));
+  await user.press(screen.getByRole("radio", { name: /Prefers mornings$/ }));
+  await user.press(screen.getByRole("radio", { name: /^Caesarean section/ }));
   await user.press(screen.getByRole("button", { name: "Keep these versions" }));
   await waitUntilSynced();
 
@@ -64,6 +64,28 @@ test("each field keeps its chosen version", async () => {
     conflicts: [],
   });
   expect(screen.getByText("Nothing to review")).toBeOnTheScreen();
+});
+
+test("both versions of a free text can be kept", async () => {
+  const { user, account, waitUntilSynced } = await renderConflict();
+
+  for (const option of screen.getAllByRole("radio", {
+    name: "Both versions",
+  })) {
+    await user.press(option);
+  }
+  await user.press(screen.getByRole("button", { name: "Keep these versions" }));
+  await waitUntilSynced();
+
+  expect(account.getRows()).toMatchObject({
+    patients: [
+      {
+        notes: "Prefers mornings\nPrefers evenings",
+        history: { surgery: "None\nCaesarean section" },
+      },
+    ],
+    conflicts: [],
+  });
 });
 
 test("a version that repeats a name in its list cannot be kept", async () => {

@@ -18,12 +18,13 @@ import {
   sortByField,
 } from "../domain/describe-field";
 import type { DescriptionContext } from "../domain/description-context";
+import {
+  evaluateChoice,
+  getFieldVersions,
+  type VersionNamesByField,
+} from "../domain/field-versions";
 import { useReportOutcome } from "../hooks/use-report-outcome";
 import { FieldValue } from "./field-value";
-
-const SIDES = ["currentValue", "discardedValue"] as const;
-
-type SidesByField = Readonly<Record<string, (typeof SIDES)[number]>>;
 
 interface ConflictChoiceProps {
   readonly item: ConflictItem;
@@ -39,24 +40,22 @@ export function ConflictChoice({
   const actions = useReviewActions();
   const reportOutcome = useReportOutcome();
   // Nothing is preselected: a double tap must not resolve the card that takes this one's position.
-  const [chosenSides, setChosenSides] = useState<SidesByField>({});
-  const fieldNames = item.fields.map(({ field }) => field);
-  const restoredFields = fieldNames.filter(
-    (field) => chosenSides[field] === "discardedValue",
-  );
-  const isComplete = fieldNames.every((field) => field in chosenSides);
-  const error = findChoiceError(item, restoredFields, context);
+  const [chosenNames, setChosenNames] = useState<VersionNamesByField>({});
+  const { isComplete, replacements } = evaluateChoice(item.fields, chosenNames);
+  const error = findChoiceError(replacements, context);
 
   function saveChoice(): Promise<void> {
-    return reportOutcome(
-      actions.resolveConflict(item, restoredFields),
-      "resolved",
+    const save = actions.resolveConflict(
+      { ...item, fields: replacements },
+      replacements.map(({ field }) => field),
     );
+    return reportOutcome(save, "resolved");
   }
 
   return (
     <>
-      {sortByField(item.collection, item.fields).map(({ field, ...values }) => {
+      {sortByField(item.collection, item.fields).map((entry) => {
+        const { field } = entry;
         const label = getFieldLabel(item.collection, field, context);
         return (
           <View
@@ -66,26 +65,26 @@ export function ConflictChoice({
             style={styles.field}
           >
             <Text variant="bodyStrong">{label}</Text>
-            {SIDES.map((side) => {
-              const isChosen = chosenSides[field] === side;
+            {getFieldVersions(entry).map(({ name, value }) => {
+              const isChosen = chosenNames[field] === name;
               return (
                 <Touchable
-                  key={side}
+                  key={name}
                   role="radio"
                   aria-checked={isChosen}
                   onPress={() =>
-                    setChosenSides((sides) => ({ ...sides, [field]: side }))
+                    setChosenNames((names) => ({ ...names, [field]: name }))
                   }
                   style={[styles.option, isChosen && styles.chosenOption]}
                 >
                   <CheckMark role="radio" isChecked={isChosen} />
                   <View style={styles.value}>
                     <FieldValue
-                      label={t(`conflict.${side}`)}
+                      label={t(`conflict.${name}`)}
                       value={describeValue(
                         item.collection,
                         field,
-                        values[side],
+                        value,
                         context,
                       )}
                     />
@@ -100,7 +99,7 @@ export function ConflictChoice({
         <Banner tone="danger" icon={CircleAlert} message={error} />
       )}
       <Button
-        label={t("conflict.save", { count: fieldNames.length })}
+        label={t("conflict.save", { count: item.fields.length })}
         disabled={!isComplete || error !== null}
         onPress={saveChoice}
       />

@@ -1,21 +1,20 @@
-import type { ConflictItem } from "../../../core/review/review-items";
+import type { ConflictField } from "../../../core/review/review-items";
 import { findNameError } from "../../lists/domain/item-names";
 import { isActiveItem } from "../../lists/domain/list-items";
 import type { DescriptionContext } from "./description-context";
 
-/** Returns a message if the discarded values of `restoredFields` would repeat a name in a list. */
+/** Returns a message if saving `replacements` would repeat a name in a list. */
 export function findChoiceError(
-  { recordId, fields }: Pick<ConflictItem, "recordId" | "fields">,
-  restoredFields: readonly string[],
-  { listItems, i18n }: DescriptionContext,
+  replacements: readonly ConflictField[],
+  { recordId, listItems, i18n }: DescriptionContext,
 ): string | null {
   const currentItem = listItems.find(({ id }) => id === recordId);
   if (!currentItem) return null;
 
-  const restoredEntries = fields
-    .filter(({ field }) => restoredFields.includes(field))
-    .map(({ field, discardedValue }) => [field, discardedValue] as const);
-  const chosenItem = { ...currentItem, ...Object.fromEntries(restoredEntries) };
+  const changes = Object.fromEntries(
+    replacements.map(({ field, discardedValue }) => [field, discardedValue]),
+  );
+  const chosenItem = { ...currentItem, ...changes };
   const isRenamed = chosenItem.name !== currentItem.name && !chosenItem.deleted;
   const isReactivated = isActiveItem(chosenItem) && !isActiveItem(currentItem);
   if (!isRenamed && !isReactivated) return null;

@@ -85,6 +85,7 @@ export const review = {
   conflict: {
     currentValue: "Current version",
     discardedValue: "Other version",
+    combinedValue: "Both versions",
     save_one: "Keep this version",
     save_other: "Keep these versions",
   },

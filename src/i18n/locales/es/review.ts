@@ -88,6 +88,7 @@ export const review = {
   conflict: {
     currentValue: "Versión actual",
     discardedValue: "Otra versión",
+    combinedValue: "Ambas versiones",
     save_one: "Conservar esta versión",
     save_many: "Conservar estas versiones",
     save_other: "Conservar estas versiones",

@@ -88,6 +88,7 @@ export const review = {
   conflict: {
     currentValue: "Version actuelle",
     discardedValue: "Autre version",
+    combinedValue: "Les deux versions",
     save_one: "Garder cette version",
     save_many: "Garder ces versions",
     save_other: "Garder ces versions",

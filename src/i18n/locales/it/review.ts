@@ -91,6 +91,7 @@ export const review = {
   conflict: {
     currentValue: "Versione attuale",
     discardedValue: "Altra versione",
+    combinedValue: "Entrambe le versioni",
     save_one: "Mantieni questa versione",
     save_many: "Mantieni queste versioni",
     save_other: "Mantieni queste versioni",

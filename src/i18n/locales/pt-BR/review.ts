@@ -88,6 +88,7 @@ export const review = {
   conflict: {
     currentValue: "Versão atual",
     discardedValue: "Outra versão",
+    combinedValue: "As duas versões",
     save_one: "Manter esta versão",
     save_many: "Manter estas versões",
     save_other: "Manter estas versões",
