@@ -22,11 +22,12 @@ GZIP_LEVEL = 2
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
-    app_settings = settings or Settings()
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
 
     @asynccontextmanager
     async def manage_resources(api: FastAPI) -> AsyncIterator[dict[str, object]]:
+        # Uvicorn exits if start-up fails, but restarts a worker forever if `create_app` raises.
+        app_settings = settings or Settings()
         app_settings.media_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
         engine = create_database_engine(app_settings.database_url)
         async with AsyncExitStack() as stack:

@@ -1,3 +1,6 @@
+import subprocess
+import sys
+
 from tests.support.databases import (
     create_temporary_database,
     create_unused_database_url,
@@ -31,3 +34,20 @@ def test_first_request_after_postgresql_closes_its_connections_succeeds(
     )
 
     assert device.get("/health").status_code == 200
+
+
+def test_invalid_setting_stops_the_server_instead_of_restarting_its_workers(
+    monkeypatch, pytestconfig
+):
+    monkeypatch.setenv("JWT_SECRET", "short")
+    arguments = ["app.main:create_app", "--factory", "--workers=2", "--port=0"]
+
+    result = subprocess.run(
+        [sys.executable, "-m", "uvicorn", *arguments],
+        cwd=pytestconfig.rootpath,
+        capture_output=True,
+        text=True,
+        timeout=120,
+    )
+
+    assert "jwt_secret" in result.stderr
