@@ -57,6 +57,11 @@ scenario("follow-up", async ({ page, launchSignedIn, captureScreen }) => {
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen("invalid-angle");
 
+  await page.getByRole("button", { name: "Continue to Post" }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen("invalid-angle-discard");
+  await page.getByRole("button", { name: "Keep editing" }).click();
+
   await angleInput.fill("140.5");
   await selectTab(page, "Post");
   await page.getByRole("radio", { name: "Pain 2 of 10" }).click();

@@ -30,7 +30,7 @@ scenario(
     await captureScreen("menu");
 
     await page.getByRole("button", { name: "Delete session" }).click();
-    await expect(page.getByText("Delete the session of")).toBeVisible();
+    await expect(page.getByText(/^Delete session \d/)).toBeVisible();
     await captureScreen("delete");
 
     await page.getByRole("button", { name: "Cancel" }).click();
@@ -86,7 +86,7 @@ scenario(
     await secondPage.getByRole("button", { name: "More actions" }).click();
     await secondPage.getByRole("button", { name: "Delete session" }).click();
     await secondPage
-      .getByRole("dialog", { name: "Delete the session" })
+      .getByRole("dialog", { name: "Delete session" })
       .getByRole("button", { name: "Delete session" })
       .click();
 

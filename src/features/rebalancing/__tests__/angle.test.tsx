@@ -78,6 +78,45 @@ describe("the angle", () => {
   });
 });
 
+describe("an invalid angle", () => {
+  async function typeInvalidAngle() {
+    const app = await renderRebalancing();
+    await app.user.type(getAngleInput(), "650", { skipBlur: true });
+    return app;
+  }
+
+  test.each([
+    ["Continue to Post", (user) => user.press(getButton("Continue to Post"))],
+    ["the Post tab", (user) => user.press(getTab("Post"))],
+    ["going back", (user) => user.goBack()],
+  ])("can still be corrected after %s", async (_name, leaveField) => {
+    const { user } = await typeInvalidAngle();
+
+    await leaveField(user);
+    await user.press(getButton("Keep editing"));
+
+    expect(getAngleInput()).toHaveDisplayValue("650");
+  });
+
+  test("can be discarded to change tabs", async () => {
+    const { user } = await typeInvalidAngle();
+
+    await user.press(getTab("Post"));
+    await user.press(getButton("Discard the value"));
+
+    expect(getTab("Post")).toBeSelected();
+  });
+
+  test("can be discarded to go back", async () => {
+    const { user } = await typeInvalidAngle();
+
+    await user.goBack();
+    await user.press(getButton("Discard the value"));
+
+    expect(screen.getByRole("heading", { name: "Patients" })).toBeVisible();
+  });
+});
+
 describe("the joint", () => {
   test("is composed from a suggestion and a side", async () => {
     const { user } = await renderRebalancing();

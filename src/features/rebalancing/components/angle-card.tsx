@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +9,10 @@ import { Text } from "../../../components/text";
 import { useAutosaveDecimal } from "../../../components/use-autosave-decimal";
 import { spacing } from "../../../theme/tokens";
 import { useLayout } from "../../../theme/use-layout";
+import {
+  InvalidValueGuard,
+  type InvalidValueGuardHandle,
+} from "../../sessions/components/invalid-value-guard";
 import { buildAngleChanges, getJointLabel } from "../domain/angle-joint";
 import { MAX_ANGLE_DEG } from "../domain/compare-phases";
 import type { PhaseTarget } from "../domain/session-phases";
@@ -21,9 +25,10 @@ const ANGLE_FIELD_WIDTH = 104;
 
 interface AngleCardProps {
   readonly target: PhaseTarget;
+  readonly guardRef: Ref<InvalidValueGuardHandle>;
 }
 
-export function AngleCard({ target }: AngleCardProps): ReactNode {
+export function AngleCard({ target, guardRef }: AngleCardProps): ReactNode {
   const { t } = useTranslation("rebalancing");
   const { isCompact, fontScale } = useLayout();
   const { phase } = target;
@@ -65,6 +70,11 @@ export function AngleCard({ target }: AngleCardProps): ReactNode {
         </View>
       </Field>
       <AngleReference target={target} joint={joint} />
+      <InvalidValueGuard
+        ref={guardRef}
+        label={t("metrics.angle")}
+        error={error}
+      />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 
 import type { Phase } from "../../../core/records/record-types";
+import type { InvalidValueGuardHandle } from "../../sessions/components/invalid-value-guard";
 import type { PhaseTarget } from "../domain/session-phases";
 import type { SessionKey } from "../hooks/use-session-phases";
 import { AngleCard } from "./angle-card";
@@ -10,12 +11,14 @@ import { PostureTotals } from "./posture-totals";
 
 interface PhaseFormProps extends SessionKey {
   readonly phase: Phase;
+  readonly angleGuardRef: Ref<InvalidValueGuardHandle>;
 }
 
 export function PhaseForm({
   patientId,
   sessionId,
   phase,
+  angleGuardRef,
 }: PhaseFormProps): ReactNode {
   const target: PhaseTarget = {
     collection: "rebalancing-records",
@@ -27,7 +30,7 @@ export function PhaseForm({
   return (
     <>
       <PainCard target={target} />
-      <AngleCard target={target} />
+      <AngleCard target={target} guardRef={angleGuardRef} />
       <PostureTotals target={target} />
       <PostureChecklist target={target} />
     </>

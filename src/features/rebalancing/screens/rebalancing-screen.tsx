@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/button";
@@ -6,6 +6,7 @@ import { SegmentedControl } from "../../../components/segmented-control";
 import type { Patient, Session } from "../../../core/records/record-types";
 import type { StackScreenProps } from "../../../navigation/route-params";
 import { AssessmentScreen } from "../../sessions/components/assessment-screen";
+import type { InvalidValueGuardHandle } from "../../sessions/components/invalid-value-guard";
 import { SessionGate } from "../../sessions/components/session-gate";
 import { ComparisonView } from "../components/comparison-view";
 import { PhaseForm } from "../components/phase-form";
@@ -33,6 +34,14 @@ const RebalancingTabs = memo(function RebalancingTabs({
   const sessionKey = { patientId: patient.id, sessionId: session.id };
   const canCompare = useSessionPhases(sessionKey, hasBothPhases);
   const [tab, setTab] = useState(initialTab);
+  const angleGuardRef = useRef<InvalidValueGuardHandle>(null);
+
+  function selectTab(nextTab: Tab): void {
+    if (nextTab === tab) return;
+    // Compare has no angle field, and therefore no guard.
+    if (angleGuardRef.current === null) setTab(nextTab);
+    else angleGuardRef.current.requestExit(() => setTab(nextTab));
+  }
 
   function isDisabled(candidate: Tab): boolean {
     return candidate === "compare" && !canCompare;
@@ -54,7 +63,7 @@ const RebalancingTabs = memo(function RebalancingTabs({
             disabled: isDisabled(value),
           }))}
           value={tab}
-          onChange={setTab}
+          onChange={selectTab}
         />
       }
       footer={
@@ -62,7 +71,7 @@ const RebalancingTabs = memo(function RebalancingTabs({
           <Button
             label={t(`nextStep.${tab}`)}
             disabled={isDisabled(NEXT_TABS[tab])}
-            onPress={() => setTab(NEXT_TABS[tab])}
+            onPress={() => selectTab(NEXT_TABS[tab])}
           />
         )
       }
@@ -70,7 +79,7 @@ const RebalancingTabs = memo(function RebalancingTabs({
       {tab === "compare" ? (
         <ComparisonView {...sessionKey} />
       ) : (
-        <PhaseForm {...sessionKey} phase={tab} />
+        <PhaseForm {...sessionKey} phase={tab} angleGuardRef={angleGuardRef} />
       )}
     </AssessmentScreen>
   );

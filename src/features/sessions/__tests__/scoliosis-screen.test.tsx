@@ -98,6 +98,17 @@ test.each([
   },
 );
 
+test("going back asks before discarding an invalid measurement", async () => {
+  const { user } = await renderScoliosis();
+  await user.paste(screen.getByLabelText("Cobb angle"), "210");
+
+  await user.goBack();
+
+  expect(
+    screen.getByText("Cobb angle · Enter a value from 0 to 90."),
+  ).toBeOnTheScreen();
+});
+
 test("choosing a side while an angle is being typed keeps both", async () => {
   const { user, getSyncedSession } = await renderScoliosis();
 

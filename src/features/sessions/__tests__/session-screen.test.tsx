@@ -51,6 +51,17 @@ test("Undo restores the session's date", async () => {
   expect(await getSyncedSession()).toMatchObject({ date: "2027-01-09" });
 });
 
+test("the deletion sheet names the session's number and date", async () => {
+  const { pressButton } = await renderSession({
+    earlierSessions: [{ date: "2027-01-02" }],
+  });
+
+  await pressButton("More actions");
+  await pressButton("Delete session");
+
+  expect(screen.getByText("Delete session 2 of 9 Jan 2027?")).toBeOnTheScreen();
+});
+
 test("a confirmed deletion removes the session and leaves its screen", async () => {
   const { pressButton, getSyncedSession } = await renderSession();
   await pressButton("More actions");

@@ -22,6 +22,7 @@ import {
   getSessionTarget,
   type SessionRecords,
 } from "../domain/session-records";
+import { InvalidValueGuard } from "./invalid-value-guard";
 
 interface MeasurementsCardProps {
   readonly records: SessionRecords;
@@ -52,23 +53,27 @@ function MeasurementInput({
     getEarlierSessions(sessions, session),
     field,
   );
+  const label = t(`scoliosis.fields.${field}`);
 
   return (
-    <DecimalField
-      {...inputProps}
-      ref={ref}
-      label={t(`scoliosis.fields.${field}`)}
-      hint={
-        lastMeasurement &&
-        t("scoliosis.lastValue", {
-          value: formatMeasurement(field, lastMeasurement.value, formatter),
-          date: formatter.formatDate(lastMeasurement.date),
-        })
-      }
-      enterKeyHint={onNext ? "next" : "done"}
-      submitBehavior={onNext ? "submit" : "blurAndSubmit"}
-      onSubmitEditing={onNext}
-    />
+    <>
+      <DecimalField
+        {...inputProps}
+        ref={ref}
+        label={label}
+        hint={
+          lastMeasurement &&
+          t("scoliosis.lastValue", {
+            value: formatMeasurement(field, lastMeasurement.value, formatter),
+            date: formatter.formatDate(lastMeasurement.date),
+          })
+        }
+        enterKeyHint={onNext ? "next" : "done"}
+        submitBehavior={onNext ? "submit" : "blurAndSubmit"}
+        onSubmitEditing={onNext}
+      />
+      <InvalidValueGuard label={label} error={inputProps.error} />
+    </>
   );
 }
 

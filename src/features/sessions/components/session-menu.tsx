@@ -18,7 +18,7 @@ export type MenuStep = "closed" | "actions" | "date" | "deletion";
 
 interface SessionMenuProps {
   readonly session: Session;
-  readonly title: string;
+  readonly sessionNumber: number;
   readonly step: MenuStep;
   readonly onStepChange: (step: MenuStep) => void;
 }
@@ -26,7 +26,7 @@ interface SessionMenuProps {
 /** The sheets behind the session's "More actions" button. */
 export function SessionMenu({
   session,
-  title,
+  sessionNumber,
   step,
   onStepChange,
 }: SessionMenuProps): ReactNode {
@@ -67,7 +67,7 @@ export function SessionMenu({
     case "actions":
       return (
         <ActionSheet
-          title={title}
+          title={t("numberedTitle", { number: sessionNumber })}
           onClose={closeMenu}
           actions={[
             {
@@ -98,7 +98,10 @@ export function SessionMenu({
     case "deletion":
       return (
         <ConfirmationSheet
-          title={t("menu.deleteTitle", { date: formatDate(session.date) })}
+          title={t("menu.deleteTitle", {
+            number: sessionNumber,
+            date: formatDate(session.date),
+          })}
           message={t("menu.deleteMessage")}
           confirmLabel={t("menu.delete")}
           isDestructive

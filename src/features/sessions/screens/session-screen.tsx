@@ -24,15 +24,13 @@ function SessionOverview({ records }: SessionOverviewProps): ReactNode {
   const [menuStep, setMenuStep] = useState<MenuStep>("closed");
   const { patient, sessions, session } = records;
   const needsReview = useNeedsReview(session.id);
-  const title = t("numberedTitle", {
-    number: getSessionNumber(sessions, session),
-  });
+  const sessionNumber = getSessionNumber(sessions, session);
 
   return (
     <>
       <AssessmentScreen
         records={records}
-        title={title}
+        title={t("numberedTitle", { number: sessionNumber })}
         isWide
         headerAction={
           <IconButton
@@ -49,7 +47,7 @@ function SessionOverview({ records }: SessionOverviewProps): ReactNode {
       </AssessmentScreen>
       <SessionMenu
         session={session}
-        title={title}
+        sessionNumber={sessionNumber}
         step={menuStep}
         onStepChange={setMenuStep}
       />

@@ -1,6 +1,10 @@
 export const sessions = {
   title: "Session",
   numberedTitle: "Session {{number, number}}",
+  invalidValue: {
+    title: "This value wasn’t saved",
+    discard: "Discard the value",
+  },
   sameAsLast: {
     action: "Same as last",
     copied: "Copied from {{date}}.",
@@ -11,7 +15,7 @@ export const sessions = {
     datePickerTitle: "Session date",
     dateChanged: "Session moved to {{date}}.",
     delete: "Delete session",
-    deleteTitle: "Delete the session of {{date}}?",
+    deleteTitle: "Delete session {{number, number}} of {{date}}?",
     deleteMessage:
       "Its assessments, notes and images will be deleted too. This can’t be undone.",
     deleted: "Session deleted.",

@@ -1,6 +1,10 @@
 export const sessions = {
   title: "Sesión",
   numberedTitle: "Sesión {{number, number}}",
+  invalidValue: {
+    title: "This value wasn’t saved",
+    discard: "Discard the value",
+  },
   sameAsLast: {
     action: "Copiar la última",
     copied: "Copiado de la sesión del {{date}}.",

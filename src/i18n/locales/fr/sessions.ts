@@ -1,6 +1,10 @@
 export const sessions = {
   title: "Séance",
   numberedTitle: "Séance {{number, number}}",
+  invalidValue: {
+    title: "This value wasn’t saved",
+    discard: "Discard the value",
+  },
   sameAsLast: {
     action: "Copier la dernière",
     copied: "Copié de la séance du {{date}}.",

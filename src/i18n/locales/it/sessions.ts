@@ -1,6 +1,10 @@
 export const sessions = {
   title: "Seduta",
   numberedTitle: "Seduta {{number, number}}",
+  invalidValue: {
+    title: "This value wasn’t saved",
+    discard: "Discard the value",
+  },
   sameAsLast: {
     action: "Come l’ultima",
     copied: "Copiato dalla seduta del {{date}}.",

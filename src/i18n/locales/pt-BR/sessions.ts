@@ -1,6 +1,10 @@
 export const sessions = {
   title: "Sessão",
   numberedTitle: "Sessão {{number, number}}",
+  invalidValue: {
+    title: "This value wasn’t saved",
+    discard: "Discard the value",
+  },
   sameAsLast: {
     action: "Copiar a última",
     copied: "Copiado da sessão de {{date}}.",
