@@ -52,6 +52,16 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test("the consent card leads to the consent switches", async () => {
+  const { user } = await openPatientDetail();
+
+  await user.press(getButton(/^Consent/));
+
+  expect(
+    screen.getByRole("switch", { name: "Consent to records" }),
+  ).toBeOnTheScreen();
+});
+
 test("long notes expand on request", async () => {
   const { user } = await openPatientDetail(
     buildPatient({ notes: "Runs daily. ".repeat(50) }),

@@ -45,13 +45,17 @@ const PatientDetail = memo(function PatientDetail({
   const setArchived = useSetArchived(patient);
   const patientId = patient.id;
 
+  function openPatientCard(): void {
+    navigate("PatientForm", { patientId });
+  }
+
   return (
     <ScrollScreen
       title={t("detail.title")}
       headerAction={
         <TextButton
           label={t("common:actions.edit")}
-          onPress={() => navigate("PatientForm", { patientId })}
+          onPress={openPatientCard}
         />
       }
       footer={
@@ -93,7 +97,7 @@ const PatientDetail = memo(function PatientDetail({
           <ExpandableText text={patient.notes} />
         </Card>
       )}
-      <ConsentCard patient={patient} />
+      <ConsentCard patient={patient} onPress={openPatientCard} />
       <ListCard>
         <ListRow
           icon={SlidersHorizontal}
