@@ -1,10 +1,7 @@
 import { expect } from "@playwright/test";
 
-import {
-  getField,
-  openSettings,
-  pressButton,
-} from "../../playwright/account-steps";
+import { openSettings } from "../../playwright/account-steps";
+import { getField, pressButton } from "../../playwright/controls";
 import { enableCondition } from "../../playwright/conditions";
 import { scenario } from "../scenario";
 

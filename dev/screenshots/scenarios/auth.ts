@@ -1,10 +1,7 @@
 import { expect } from "@playwright/test";
 
-import {
-  getField,
-  pressButton,
-  submitSignIn,
-} from "../../playwright/account-steps";
+import { submitSignIn } from "../../playwright/account-steps";
+import { getField, pressButton } from "../../playwright/controls";
 import { injectApiFault } from "../../playwright/api-faults";
 import { launchApp } from "../../playwright/launch-app";
 import { scenario } from "../scenario";

@@ -1,11 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
 import { enableCondition } from "../../playwright/conditions";
+import { getButton } from "../../playwright/controls";
 import { scenario } from "../scenario";
-
-function getButton(page: Page, name: string): ReturnType<Page["getByRole"]> {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function openPostures(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Settings" }).click();

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
-import { openSettings, pressButton } from "../../playwright/account-steps";
+import { openSettings } from "../../playwright/account-steps";
+import { pressButton } from "../../playwright/controls";
 import { scenario } from "../scenario";
 
 scenario("settings", async ({ page, launchSignedIn, captureScreen }) => {
