@@ -6,6 +6,7 @@ import {
   buildPatient,
 } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { openScreen } from "../../../../dev/testing/render-app";
 import {
   buildBodyAreas,
   getButton,
@@ -93,6 +94,24 @@ test("Undo returns the item to its index", async () => {
   await user.press(getButton("Undo"));
 
   expect(getListedNames()).toEqual(["Hip", "Knee"]);
+});
+
+test("Undo is still offered after going back", async () => {
+  const { user } = await renderBodyAreas({ listItems: [hip] });
+  await performAccessibilityAction("Hip", "delete");
+
+  await user.goBack();
+
+  expect(getButton("Undo")).toBeOnTheScreen();
+});
+
+test("Undo does not follow the user to a new screen", async () => {
+  await renderBodyAreas({ listItems: [hip] });
+  await performAccessibilityAction("Hip", "delete");
+
+  await openScreen("Profile");
+
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
 });
 
 test("Undo adds no duplicate of a name that another device added meanwhile", async () => {
