@@ -9,7 +9,7 @@ const UNIT_SUFFIX_PATTERNS: Record<Unit, RegExp> = {
 };
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 
-export type ParsedDecimal =
+type ParsedDecimal =
   | { readonly status: "valid"; readonly value: number | null }
   | { readonly status: "malformed" }
   | { readonly status: "out-of-range" };

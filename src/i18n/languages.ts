@@ -48,7 +48,7 @@ export const LANGUAGES = [
   },
   {
     code: "pt-BR",
-    nativeName: "Português (Brasil)",
+    nativeName: "Português",
     defaultLocaleTag: "pt-BR",
     loadResources: () => ptBR,
   },

@@ -3,12 +3,12 @@ export const activity = {
     today_one: "Sesión hoy",
     today_many: "Sesiones hoy",
     today_other: "Sesiones hoy",
-    week_one: "Sesión en los últimos 7\u00a0días",
-    week_many: "Sesiones en los últimos 7\u00a0días",
-    week_other: "Sesiones en los últimos 7\u00a0días",
-    inTreatment_one: "Paciente en tratamiento",
-    inTreatment_many: "Pacientes en tratamiento",
-    inTreatment_other: "Pacientes en tratamiento",
+    week_one: "Sesión en 7\u00a0días",
+    week_many: "Sesiones en 7\u00a0días",
+    week_other: "Sesiones en 7\u00a0días",
+    inTreatment_one: "Paciente en terapia",
+    inTreatment_many: "Pacientes en terapia",
+    inTreatment_other: "Pacientes en terapia",
   },
   sections: {
     today: {

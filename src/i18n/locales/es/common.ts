@@ -17,7 +17,7 @@ export const common = {
     loading: "Cargando",
     saving: "Guardando",
     saved: "Guardado",
-    notSaved: "Sin guardar",
+    notSaved: "Error",
     offline: "Sin conexión: los cambios se sincronizarán",
     saveFailed:
       "No se ha podido guardar en este dispositivo. Comprueba el espacio libre.",

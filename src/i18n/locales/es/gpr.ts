@@ -14,19 +14,19 @@ export const gpr = {
     notRecorded: "sin registrar",
     names: {
       "open-hip-arms-adducted": {
-        hip: "Apertura coxofemoral",
+        hip: "Apertura de cadera",
         arms: "brazos cerrados",
       },
       "open-hip-arms-abducted": {
-        hip: "Apertura coxofemoral",
+        hip: "Apertura de cadera",
         arms: "brazos abiertos",
       },
       "closed-hip-arms-adducted": {
-        hip: "Cierre coxofemoral",
+        hip: "Cierre de cadera",
         arms: "brazos cerrados",
       },
       "closed-hip-arms-abducted": {
-        hip: "Cierre coxofemoral",
+        hip: "Cierre de cadera",
         arms: "brazos abiertos",
       },
     },

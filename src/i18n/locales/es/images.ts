@@ -22,8 +22,8 @@ export const images = {
   views: {
     front: "Anterior",
     back: "Posterior",
-    left: "Perfil izquierdo",
-    right: "Perfil derecho",
+    left: "Perfil izq.",
+    right: "Perfil dcho.",
   },
   phases: { pre: "Pre", post: "Post" },
   file: {

@@ -59,7 +59,7 @@ export const measurement = {
       label: "Visualización",
       hasLines: "Líneas",
       hasGrid: "Rejilla",
-      isCropped: "Ampliar",
+      isCropped: "Zoom",
     },
     empty: {
       title: "Hacen falta dos imágenes",

@@ -7,7 +7,7 @@ export const patients = {
   showLess: "Mostrar menos",
   noBirthDate: "Sin fecha de nacimiento",
   born: "Nacimiento: {{date}}",
-  sex: { F: "Mujer", M: "Hombre", other: "Otro" },
+  sex: { F: "Femenino", M: "Masculino", other: "Otro" },
   fields: {
     firstName: "Nombre",
     lastName: "Apellidos",

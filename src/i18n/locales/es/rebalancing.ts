@@ -64,16 +64,16 @@ export const rebalancing = {
     worsened: "Empeora",
     unchanged: "Sin cambios",
     notRecorded: "Sin registrar",
-    differentJoints: "Articulaciones distintas",
+    differentJoints: "Otra articulación",
   },
   differences: {
     tests: {
-      increase_one: "{{amount}} más",
-      increase_many: "{{amount}} más",
-      increase_other: "{{amount}} más",
-      decrease_one: "{{amount}} menos",
-      decrease_many: "{{amount}} menos",
-      decrease_other: "{{amount}} menos",
+      increase_one: "{{amount}}\u00a0más",
+      increase_many: "{{amount}}\u00a0más",
+      increase_other: "{{amount}}\u00a0más",
+      decrease_one: "{{amount}}\u00a0menos",
+      decrease_many: "{{amount}}\u00a0menos",
+      decrease_other: "{{amount}}\u00a0menos",
     },
     pain: {
       increase_one: "{{amount}} punto más",
@@ -83,11 +83,14 @@ export const rebalancing = {
       decrease_many: "{{amount}} puntos menos",
       decrease_other: "{{amount}} puntos menos",
     },
-    angle: { increase: "{{amount}} más", decrease: "{{amount}} menos" },
+    angle: {
+      increase: "{{amount}}\u00a0más",
+      decrease: "{{amount}}\u00a0menos",
+    },
   },
   postureChanges: {
     corrected: "Corregidas",
-    remaining: "Aún presentes",
+    remaining: "Persistentes",
     new: "Nuevas",
   },
   summary: {

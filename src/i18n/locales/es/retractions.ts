@@ -1,12 +1,16 @@
 export const retractions = {
-  title: "Examen local de retracciones",
+  title: "Examen de retracciones",
   tablePrefix: "{{table}}:",
   findingCount_one: "{{count, number}} hallazgo",
   findingCount_many: "{{count, number}} de hallazgos",
   findingCount_other: "{{count, number}} hallazgos",
   noFindings: "Aún no hay hallazgos",
   instruction: "Toca una casilla para resaltarla.",
-  tables: { sixAreas: "6 zonas", cervical: "Cervical", shoulder: "Hombro" },
+  tables: {
+    sixAreas: "6\u00a0zonas",
+    cervical: "Cervical",
+    shoulder: "Hombro",
+  },
   columns: {
     anterior: "Cadena anterior",
     posterior: "Cadena posterior",

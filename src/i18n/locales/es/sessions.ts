@@ -2,8 +2,8 @@ export const sessions = {
   title: "Sesión",
   numberedTitle: "Sesión {{number, number}}",
   invalidValue: {
-    title: "This value wasn’t saved",
-    discard: "Discard the value",
+    title: "Este valor no se ha guardado",
+    discard: "Descartar el valor",
   },
   sameAsLast: {
     action: "Copiar la última",
@@ -15,7 +15,7 @@ export const sessions = {
     datePickerTitle: "Fecha de la sesión",
     dateChanged: "Sesión movida al {{date}}.",
     delete: "Eliminar sesión",
-    deleteTitle: "¿Eliminar la sesión del {{date}}?",
+    deleteTitle: "¿Eliminar la sesión {{number, number}} del {{date}}?",
     deleteMessage:
       "También se eliminarán sus valoraciones, notas e imágenes. No se puede deshacer.",
     deleted: "Sesión eliminada.",
@@ -39,7 +39,7 @@ export const sessions = {
       curveType: "Tipo de curva",
       side: "Lado de la convexidad",
       cobbDeg: "Ángulo de Cobb",
-      secondCobbDeg: "Segundo ángulo de Cobb",
+      secondCobbDeg: "Segundo Cobb",
       gibbosityMm: "Altura de la giba",
       trunkRotationDeg: "Rotación del tronco",
       notes: "Notas de la escoliosis",

@@ -20,11 +20,11 @@ export const account = {
     saved: "Profil enregistré.",
   },
   changePassword: {
-    title: "Changer de mot de passe",
+    title: "Mot de passe",
     heading: "Choisissez un nouveau mot de passe",
     message:
       "Vos autres appareils vous demanderont de vous reconnecter. Ils conservent leurs dossiers.",
-    submit: "Changer de mot de passe",
+    submit: "Changer le mot de passe",
     changed: "Mot de passe modifié.",
   },
   unsent: {

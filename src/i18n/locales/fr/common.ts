@@ -17,7 +17,7 @@ export const common = {
     loading: "Chargement",
     saving: "En cours",
     saved: "Enregistré",
-    notSaved: "Non enregistré",
+    notSaved: "Échec",
     offline: "Hors ligne – synchronisation en attente",
     saveFailed:
       "Impossible d’enregistrer sur cet appareil. Vérifiez son espace libre.",

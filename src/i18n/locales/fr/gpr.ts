@@ -14,19 +14,19 @@ export const gpr = {
     notRecorded: "non renseigné",
     names: {
       "open-hip-arms-adducted": {
-        hip: "Ouverture coxo-fémorale",
+        hip: "Ouverture d’angle",
         arms: "bras fermés",
       },
       "open-hip-arms-abducted": {
-        hip: "Ouverture coxo-fémorale",
+        hip: "Ouverture d’angle",
         arms: "bras ouverts",
       },
       "closed-hip-arms-adducted": {
-        hip: "Fermeture coxo-fémorale",
+        hip: "Fermeture d’angle",
         arms: "bras fermés",
       },
       "closed-hip-arms-abducted": {
-        hip: "Fermeture coxo-fémorale",
+        hip: "Fermeture d’angle",
         arms: "bras ouverts",
       },
     },

@@ -59,7 +59,7 @@ export const measurement = {
       label: "Affichage",
       hasLines: "Lignes",
       hasGrid: "Grille",
-      isCropped: "Agrandir",
+      isCropped: "Zoom",
     },
     empty: {
       title: "Il faut deux images",

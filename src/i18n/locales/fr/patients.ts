@@ -7,7 +7,7 @@ export const patients = {
   showLess: "Voir moins",
   noBirthDate: "Sans date de naissance",
   born: "Naissance\u00a0: {{date}}",
-  sex: { F: "Femme", M: "Homme", other: "Autre" },
+  sex: { F: "Féminin", M: "Masculin", other: "Autre" },
   fields: {
     firstName: "Prénom",
     lastName: "Nom",

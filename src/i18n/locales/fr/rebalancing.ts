@@ -64,16 +64,16 @@ export const rebalancing = {
     worsened: "Aggravation",
     unchanged: "Inchangé",
     notRecorded: "Non renseigné",
-    differentJoints: "Articulations différentes",
+    differentJoints: "Autre articulation",
   },
   differences: {
     tests: {
-      increase_one: "{{amount}} de plus",
-      increase_many: "{{amount}} de plus",
-      increase_other: "{{amount}} de plus",
-      decrease_one: "{{amount}} de moins",
-      decrease_many: "{{amount}} de moins",
-      decrease_other: "{{amount}} de moins",
+      increase_one: "{{amount}}\u00a0de\u00a0plus",
+      increase_many: "{{amount}}\u00a0de\u00a0plus",
+      increase_other: "{{amount}}\u00a0de\u00a0plus",
+      decrease_one: "{{amount}}\u00a0de\u00a0moins",
+      decrease_many: "{{amount}}\u00a0de\u00a0moins",
+      decrease_other: "{{amount}}\u00a0de\u00a0moins",
     },
     pain: {
       increase_one: "{{amount}} point de plus",
@@ -83,11 +83,14 @@ export const rebalancing = {
       decrease_many: "{{amount}} points de moins",
       decrease_other: "{{amount}} points de moins",
     },
-    angle: { increase: "{{amount}} de plus", decrease: "{{amount}} de moins" },
+    angle: {
+      increase: "{{amount}}\u00a0de\u00a0plus",
+      decrease: "{{amount}}\u00a0de\u00a0moins",
+    },
   },
   postureChanges: {
     corrected: "Corrigées",
-    remaining: "Toujours présentes",
+    remaining: "Persistantes",
     new: "Nouvelles",
   },
   summary: {

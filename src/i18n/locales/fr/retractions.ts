@@ -1,12 +1,16 @@
 export const retractions = {
-  title: "Examen local des rétractions",
+  title: "Examen des rétractions",
   tablePrefix: "{{table}}\u00a0:",
   findingCount_one: "{{count, number}} observation",
   findingCount_many: "{{count, number}} d’observations",
   findingCount_other: "{{count, number}} observations",
   noFindings: "Aucune observation",
   instruction: "Touchez une case pour la cocher.",
-  tables: { sixAreas: "6 zones", cervical: "Cervicales", shoulder: "Épaule" },
+  tables: {
+    sixAreas: "6\u00a0zones",
+    cervical: "Cervical",
+    shoulder: "Épaule",
+  },
   columns: {
     anterior: "Chaîne antérieure",
     posterior: "Chaîne postérieure",
@@ -39,7 +43,7 @@ export const retractions = {
     "six-areas-thoracic-hypokyphosis": "Dos plat",
     "six-areas-lumbosacral-hyperlordosis": "Hyperlordose lombaire basse",
     "six-areas-thoracolumbar-hyperlordosis": "Hyperlordose lombaire haute",
-    "six-areas-pelvis-anteversion": "Antéversion du bassin",
+    "six-areas-pelvis-anteversion": "Antéversion du\u00a0bassin",
     "six-areas-pelvis-retroversion": "Rétroversion du bassin",
     "six-areas-knee-valgus": "Genoux en valgus",
     "six-areas-knee-varus": "Genoux en varus",

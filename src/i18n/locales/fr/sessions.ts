@@ -2,8 +2,8 @@ export const sessions = {
   title: "Séance",
   numberedTitle: "Séance {{number, number}}",
   invalidValue: {
-    title: "This value wasn’t saved",
-    discard: "Discard the value",
+    title: "Cette valeur n’a pas été enregistrée",
+    discard: "Abandonner la valeur",
   },
   sameAsLast: {
     action: "Copier la dernière",
@@ -15,7 +15,7 @@ export const sessions = {
     datePickerTitle: "Date de la séance",
     dateChanged: "Séance déplacée au {{date}}.",
     delete: "Supprimer la séance",
-    deleteTitle: "Supprimer la séance du {{date}}\u00a0?",
+    deleteTitle: "Supprimer la séance {{number, number}} du {{date}}\u00a0?",
     deleteMessage:
       "Ses évaluations, notes et images seront aussi supprimées. Cette action est irréversible.",
     deleted: "Séance supprimée.",
@@ -39,8 +39,8 @@ export const sessions = {
       curveType: "Type de courbure",
       side: "Côté de la convexité",
       cobbDeg: "Angle de Cobb",
-      secondCobbDeg: "Second angle de Cobb",
-      gibbosityMm: "Hauteur de gibbosité",
+      secondCobbDeg: "Second Cobb",
+      gibbosityMm: "Gibbosité",
       trunkRotationDeg: "Rotation du tronc",
       notes: "Notes sur la scoliose",
     },

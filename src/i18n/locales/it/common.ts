@@ -19,10 +19,10 @@ export const common = {
   dates: { today: "Oggi", yesterday: "Ieri" },
   status: {
     loading: "Caricamento",
-    saving: "Salvataggio",
+    saving: "In corso",
     saved: "Salvato",
-    notSaved: "Non salvato",
-    offline: "Offline – le modifiche verranno sincronizzate",
+    notSaved: "Errore",
+    offline: "Offline – sincronizzazione in attesa",
     saveFailed:
       "Impossibile salvare sul dispositivo. Controlla lo spazio libero.",
   },

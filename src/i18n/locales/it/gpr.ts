@@ -13,19 +13,19 @@ export const gpr = {
     notRecorded: "non registrato",
     names: {
       "open-hip-arms-adducted": {
-        hip: "Apertura coxofemorale",
+        hip: "Apertura d’anca",
         arms: "braccia chiuse",
       },
       "open-hip-arms-abducted": {
-        hip: "Apertura coxofemorale",
+        hip: "Apertura d’anca",
         arms: "braccia aperte",
       },
       "closed-hip-arms-adducted": {
-        hip: "Chiusura coxofemorale",
+        hip: "Chiusura d’anca",
         arms: "braccia chiuse",
       },
       "closed-hip-arms-abducted": {
-        hip: "Chiusura coxofemorale",
+        hip: "Chiusura d’anca",
         arms: "braccia aperte",
       },
     },

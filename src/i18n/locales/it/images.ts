@@ -32,7 +32,7 @@ export const images = {
   },
   upload: { pending: "In attesa di invio", failed: "Invio non riuscito" },
   consent: {
-    missing: "Nella scheda manca il consenso alle foto.",
+    missing: "Il consenso alle foto non è registrato nella scheda.",
     withdrawn: "Il consenso alle foto è stato revocato in data {{date}}.",
   },
   sources: { camera: "Scatta foto", gallery: "Scegli dalla galleria" },

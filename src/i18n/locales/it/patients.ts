@@ -7,7 +7,7 @@ export const patients = {
   showLess: "Mostra meno",
   noBirthDate: "Senza data di nascita",
   born: "Nascita: {{date}}",
-  sex: { F: "Donna", M: "Uomo", other: "Altro" },
+  sex: { F: "Femmina", M: "Maschio", other: "Altro" },
   fields: {
     firstName: "Nome",
     lastName: "Cognome",

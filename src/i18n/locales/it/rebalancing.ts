@@ -65,16 +65,16 @@ export const rebalancing = {
     worsened: "Peggiorato",
     unchanged: "Invariato",
     notRecorded: "Non registrato",
-    differentJoints: "Articolazioni diverse",
+    differentJoints: "Altra articolazione",
   },
   differences: {
     tests: {
-      increase_one: "{{amount}} in più",
-      increase_many: "{{amount}} in più",
-      increase_other: "{{amount}} in più",
-      decrease_one: "{{amount}} in meno",
-      decrease_many: "{{amount}} in meno",
-      decrease_other: "{{amount}} in meno",
+      increase_one: "{{amount}}\u00a0in\u00a0più",
+      increase_many: "{{amount}}\u00a0in\u00a0più",
+      increase_other: "{{amount}}\u00a0in\u00a0più",
+      decrease_one: "{{amount}}\u00a0in\u00a0meno",
+      decrease_many: "{{amount}}\u00a0in\u00a0meno",
+      decrease_other: "{{amount}}\u00a0in\u00a0meno",
     },
     pain: {
       increase_one: "{{amount}} punto in più",
@@ -84,11 +84,14 @@ export const rebalancing = {
       decrease_many: "{{amount}} punti in meno",
       decrease_other: "{{amount}} punti in meno",
     },
-    angle: { increase: "{{amount}} in più", decrease: "{{amount}} in meno" },
+    angle: {
+      increase: "{{amount}}\u00a0in\u00a0più",
+      decrease: "{{amount}}\u00a0in\u00a0meno",
+    },
   },
   postureChanges: {
     corrected: "Risolte",
-    remaining: "Ancora presenti",
+    remaining: "Persistenti",
     new: "Nuove",
   },
   summary: {

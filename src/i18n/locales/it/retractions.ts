@@ -1,12 +1,16 @@
 export const retractions = {
-  title: "Esame locale delle retrazioni",
+  title: "Esame delle retrazioni",
   tablePrefix: "{{table}}:",
   findingCount_one: "{{count, number}} reperto",
   findingCount_many: "{{count, number}} di reperti",
   findingCount_other: "{{count, number}} reperti",
   noFindings: "Ancora nessun reperto",
   instruction: "Tocca una casella per evidenziarla.",
-  tables: { sixAreas: "6 zone", cervical: "Cervicale", shoulder: "Spalla" },
+  tables: {
+    sixAreas: "6\u00a0zone",
+    cervical: "Cervicale",
+    shoulder: "Spalla",
+  },
   columns: {
     anterior: "Catena anteriore",
     posterior: "Catena posteriore",

@@ -2,8 +2,8 @@ export const sessions = {
   title: "Seduta",
   numberedTitle: "Seduta {{number, number}}",
   invalidValue: {
-    title: "This value wasn’t saved",
-    discard: "Discard the value",
+    title: "Questo valore non è stato salvato",
+    discard: "Scarta il valore",
   },
   sameAsLast: {
     action: "Come l’ultima",
@@ -15,7 +15,7 @@ export const sessions = {
     datePickerTitle: "Data della seduta",
     dateChanged: "Seduta spostata al {{date}}.",
     delete: "Elimina seduta",
-    deleteTitle: "Eliminare la seduta del {{date}}?",
+    deleteTitle: "Eliminare la seduta {{number, number}} del {{date}}?",
     deleteMessage:
       "Verranno eliminate anche le sue valutazioni, note e immagini. L’operazione è irreversibile.",
     deleted: "Seduta eliminata.",
@@ -39,9 +39,9 @@ export const sessions = {
       curveType: "Tipo di curva",
       side: "Lato della convessità",
       cobbDeg: "Angolo di Cobb",
-      secondCobbDeg: "Secondo angolo di Cobb",
+      secondCobbDeg: "Secondo Cobb",
       gibbosityMm: "Altezza del gibbo",
-      trunkRotationDeg: "Rotazione del tronco",
+      trunkRotationDeg: "Rotazione tronco",
       notes: "Note sulla scoliosi",
     },
     sideHint: "Il lato della persona verso cui sporge la curva.",

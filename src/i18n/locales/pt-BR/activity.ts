@@ -3,12 +3,12 @@ export const activity = {
     today_one: "Sessão hoje",
     today_many: "Sessões hoje",
     today_other: "Sessões hoje",
-    week_one: "Sessão nos últimos 7\u00a0dias",
-    week_many: "Sessões nos últimos 7\u00a0dias",
-    week_other: "Sessões nos últimos 7\u00a0dias",
-    inTreatment_one: "Paciente em tratamento",
-    inTreatment_many: "Pacientes em tratamento",
-    inTreatment_other: "Pacientes em tratamento",
+    week_one: "Sessão em 7\u00a0dias",
+    week_many: "Sessões em 7\u00a0dias",
+    week_other: "Sessões em 7\u00a0dias",
+    inTreatment_one: "Paciente em terapia",
+    inTreatment_many: "Pacientes em terapia",
+    inTreatment_other: "Pacientes em terapia",
   },
   sections: {
     today: {

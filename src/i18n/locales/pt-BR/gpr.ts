@@ -14,19 +14,19 @@ export const gpr = {
     notRecorded: "não registrado",
     names: {
       "open-hip-arms-adducted": {
-        hip: "Abertura coxofemoral",
+        hip: "Abertura de quadril",
         arms: "braços fechados",
       },
       "open-hip-arms-abducted": {
-        hip: "Abertura coxofemoral",
+        hip: "Abertura de quadril",
         arms: "braços abertos",
       },
       "closed-hip-arms-adducted": {
-        hip: "Fechamento coxofemoral",
+        hip: "Fechamento de quadril",
         arms: "braços fechados",
       },
       "closed-hip-arms-abducted": {
-        hip: "Fechamento coxofemoral",
+        hip: "Fechamento de quadril",
         arms: "braços abertos",
       },
     },

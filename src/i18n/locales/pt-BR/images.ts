@@ -21,14 +21,14 @@ export const images = {
   views: {
     front: "Anterior",
     back: "Posterior",
-    left: "Perfil esquerdo",
-    right: "Perfil direito",
+    left: "Perfil esq.",
+    right: "Perfil dir.",
   },
   phases: { pre: "Pré", post: "Pós" },
   file: { loading: "Baixando", unavailable: "Ainda não está no dispositivo" },
   upload: { pending: "Aguardando envio", failed: "Falha no envio" },
   consent: {
-    missing: "Não há consentimento para fotos na ficha.",
+    missing: "O consentimento para fotos não está registrado na ficha.",
     withdrawn: "O consentimento para fotos foi revogado em {{date}}.",
   },
   sources: { camera: "Tirar foto", gallery: "Escolher da galeria" },

@@ -59,7 +59,7 @@ export const measurement = {
       label: "Exibição",
       hasLines: "Linhas",
       hasGrid: "Grade",
-      isCropped: "Ampliar",
+      isCropped: "Zoom",
     },
     empty: {
       title: "São necessárias duas imagens",

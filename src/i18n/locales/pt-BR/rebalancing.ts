@@ -64,16 +64,16 @@ export const rebalancing = {
     worsened: "Piora",
     unchanged: "Sem mudança",
     notRecorded: "Não registrado",
-    differentJoints: "Articulações diferentes",
+    differentJoints: "Outra articulação",
   },
   differences: {
     tests: {
-      increase_one: "{{amount}} a mais",
-      increase_many: "{{amount}} a mais",
-      increase_other: "{{amount}} a mais",
-      decrease_one: "{{amount}} a menos",
-      decrease_many: "{{amount}} a menos",
-      decrease_other: "{{amount}} a menos",
+      increase_one: "{{amount}}\u00a0a\u00a0mais",
+      increase_many: "{{amount}}\u00a0a\u00a0mais",
+      increase_other: "{{amount}}\u00a0a\u00a0mais",
+      decrease_one: "{{amount}}\u00a0a\u00a0menos",
+      decrease_many: "{{amount}}\u00a0a\u00a0menos",
+      decrease_other: "{{amount}}\u00a0a\u00a0menos",
     },
     pain: {
       increase_one: "{{amount}} ponto a mais",
@@ -83,11 +83,14 @@ export const rebalancing = {
       decrease_many: "{{amount}} pontos a menos",
       decrease_other: "{{amount}} pontos a menos",
     },
-    angle: { increase: "{{amount}} a mais", decrease: "{{amount}} a menos" },
+    angle: {
+      increase: "{{amount}}\u00a0a\u00a0mais",
+      decrease: "{{amount}}\u00a0a\u00a0menos",
+    },
   },
   postureChanges: {
     corrected: "Corrigidas",
-    remaining: "Ainda presentes",
+    remaining: "Persistentes",
     new: "Novas",
   },
   summary: {

@@ -1,12 +1,16 @@
 export const retractions = {
-  title: "Exame local das retrações",
+  title: "Exame das retrações",
   tablePrefix: "{{table}}:",
   findingCount_one: "{{count, number}} achado",
   findingCount_many: "{{count, number}} de achados",
   findingCount_other: "{{count, number}} achados",
   noFindings: "Nenhum achado ainda",
   instruction: "Toque em uma célula para destacá-la.",
-  tables: { sixAreas: "6 regiões", cervical: "Cervical", shoulder: "Ombro" },
+  tables: {
+    sixAreas: "6\u00a0regiões",
+    cervical: "Cervical",
+    shoulder: "Ombro",
+  },
   columns: {
     anterior: "Cadeia anterior",
     posterior: "Cadeia posterior",

@@ -2,8 +2,8 @@ export const sessions = {
   title: "Sessão",
   numberedTitle: "Sessão {{number, number}}",
   invalidValue: {
-    title: "This value wasn’t saved",
-    discard: "Discard the value",
+    title: "Este valor não foi salvo",
+    discard: "Descartar o valor",
   },
   sameAsLast: {
     action: "Copiar a última",
@@ -15,7 +15,7 @@ export const sessions = {
     datePickerTitle: "Data da sessão",
     dateChanged: "Sessão movida para {{date}}.",
     delete: "Excluir sessão",
-    deleteTitle: "Excluir a sessão de {{date}}?",
+    deleteTitle: "Excluir a sessão {{number, number}} de {{date}}?",
     deleteMessage:
       "As avaliações, anotações e imagens dela também serão excluídas. Não é possível desfazer.",
     deleted: "Sessão excluída.",
@@ -39,8 +39,8 @@ export const sessions = {
       curveType: "Tipo de curva",
       side: "Lado da convexidade",
       cobbDeg: "Ângulo de Cobb",
-      secondCobbDeg: "Segundo ângulo de Cobb",
-      gibbosityMm: "Altura da gibosidade",
+      secondCobbDeg: "Segundo Cobb",
+      gibbosityMm: "Gibosidade",
       trunkRotationDeg: "Rotação do tronco",
       notes: "Anotações da escoliose",
     },
