@@ -1,9 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 
 import { injectApiFault } from "../../playwright/api-faults";
-import { disableCondition, enableCondition } from "../../playwright/conditions";
-import { getButton } from "../../playwright/open-images";
+import { enableCondition } from "../../playwright/conditions";
+import { getButton } from "../../playwright/controls";
 import { openCustomiseReport } from "../../playwright/open-report";
+import { getApiBaseUrl } from "../../playwright/preview-url";
 import { scenario } from "../scenario";
 
 async function openPatient(page: Page, lastName: string): Promise<void> {
@@ -81,16 +82,24 @@ scenario("share-failure", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
   await openPatient(page, "Tanaka");
   await openCustomiseReport(page);
-  await enableCondition(page, "pdf-blocked");
-  await getButton(page, "Share report").click();
-  await enableCondition(page, "background");
-  await disableCondition(page, "background");
-  await disableCondition(page, "pdf-blocked");
-  await waitForSheet(page, "The report is ready");
-  await captureScreen("ready");
-
   await enableCondition(page, "share-failure");
   await getButton(page, "Share report").click();
   await waitForSheet(page, "Couldn’t share the report");
   await captureScreen("share-failure");
+});
+
+scenario("first-sync", async ({ page, launchSignedIn, captureScreen }) => {
+  // The demo account fits on one page, so this announces a second one that never arrives.
+  await page.route(`${getApiBaseUrl()}/sync`, async (route) => {
+    const syncPage = await (await route.fetch()).json();
+    await route.fulfill({
+      json: { ...syncPage, hasMore: true, totalRowCount: 2_400 },
+    });
+  });
+  await injectApiFault(page, "/sync?since", "blocked");
+  await launchSignedIn("demo");
+  await openPatient(page, "Santoro");
+  await getButton(page, "Email report").click();
+  await waitForSheet(page, "Downloading your records");
+  await captureScreen("first-sync");
 });

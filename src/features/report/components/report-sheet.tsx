@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { setSectionIncluded } from "../domain/report-options";
 import { useHasElapsed } from "../hooks/use-has-elapsed";
 import type { ReportActions, ReportState } from "../hooks/use-report-flow";
+import { FirstSyncSheet } from "./first-sync-sheet";
 import { ProgressSheet } from "./progress-sheet";
 import { PromptSheet } from "./prompt-sheet";
 
@@ -28,6 +29,14 @@ export function ReportSheet({ state, actions }: ReportSheetProps): ReactNode {
   }
 
   if (!isOpen || state.status === "opening") return null;
+  if (state.status === "waiting-for-sync") {
+    return (
+      <FirstSyncSheet
+        onComplete={() => actions.startReport(job)}
+        onCancel={actions.cancelReport}
+      />
+    );
+  }
   if (state.status === "generating") {
     return (
       <ProgressSheet

@@ -48,7 +48,7 @@ export function renderColumns(cells: readonly HtmlValue[]): Html {
 }
 
 /** A ruled row with `label` in the margin column. Fields can be nested one level. */
-export function renderField(label: string, content: HtmlValue): Html {
+function renderField(label: string, content: HtmlValue): Html {
   return html`<div class="field unbroken">
     <table>
       <tr>

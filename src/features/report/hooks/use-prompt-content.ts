@@ -88,12 +88,6 @@ export function usePromptContent(
             ]
           : [retryChoice],
       };
-    case "generated":
-      return {
-        title: t("ready.title"),
-        message: t("ready.message"),
-        choices: [buildOpenChoice(job.channel, prompt.draft)],
-      };
     case "no-mail-account":
     case "mail-failed":
     case "share-failed":

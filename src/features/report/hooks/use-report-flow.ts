@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 
 import type { MailDraft } from "../../../core/services/document-services";
 import { useServices } from "../../../core/services/services-context";
+import { useFirstSyncProgress } from "../../../core/sync/sync-hooks";
 import {
   type DeliveryChannel,
   type DeliveryFailure,
@@ -21,12 +22,13 @@ export interface ReportJob extends ReportRequest {
 
 /** A result that needs the user's decision. */
 export type ReportPrompt =
-  | Exclude<GenerationResult, { status: "cancelled" }>
+  | Exclude<GenerationResult, { status: "generated" | "cancelled" }>
   | { readonly status: DeliveryFailure; readonly draft: MailDraft };
 
 export type ReportState = { readonly job: ReportJob } & (
   | { readonly status: "generating"; readonly progress: ReportProgress }
   | { readonly status: "prompting"; readonly prompt: ReportPrompt }
+  | { readonly status: "waiting-for-sync" }
   | { readonly status: "opening" }
 );
 
@@ -47,6 +49,7 @@ interface ReportFlow {
 export function useReportFlow(): ReportFlow {
   const services = useServices();
   const dependencies = useReportDependencies();
+  const hasAllRecords = useFirstSyncProgress() === null;
   const [state, setState] = useState<ReportState | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -63,24 +66,18 @@ export function useReportFlow(): ReportFlow {
       if (!signal.aborted) setState({ status: "generating", progress, job });
     }
 
-    // After the app was in the background, an unprompted composer could open above the app lock.
-    let hasLeftApp = false;
-    const unsubscribe = services.appLifecycle.subscribe(() => {
-      hasLeftApp = true;
-    });
     onProgress({ stage: "reading" });
     const result = await generateReport(job, {
       ...dependencies,
       signal,
       onProgress,
     });
-    unsubscribe();
     if (signal.aborted) return;
     controllerRef.current = null;
 
     if (result.status === "cancelled") {
       setState(null);
-    } else if (result.status === "generated" && !hasLeftApp) {
+    } else if (result.status === "generated") {
       setState({ status: "opening", job });
       await openReport(job, result.draft);
     } else {
@@ -90,6 +87,10 @@ export function useReportFlow(): ReportFlow {
 
   function startReport(job: ReportJob): void {
     if (controllerRef.current !== null) return;
+    if (!hasAllRecords) {
+      setState({ status: "waiting-for-sync", job });
+      return;
+    }
     controllerRef.current = new AbortController();
     void runJob(job, controllerRef.current.signal);
   }

@@ -21,6 +21,8 @@ export const report = {
   },
   progress: {
     title: "Preparing the report",
+    waitingForSync:
+      "The report starts once all your records are on this device, so that nothing is left out.",
     downloading: "Collecting image {{position, number}} of {{total, number}}",
     resizing: "Adding image {{position, number}} of {{total, number}}",
     reading: "Reading the record",
@@ -57,10 +59,6 @@ export const report = {
       "A report without images is quicker to create and needs less space on this device.",
     withoutImages:
       "Check this device’s free space and try again, or choose fewer cycles in Customise report.",
-  },
-  ready: {
-    title: "The report is ready",
-    message: "It was finished while you were away from the app.",
   },
   delivery: {
     "no-mail-account": {

@@ -59,7 +59,7 @@ function renderFigureRows(
   context: ReportContext,
 ): Html[] {
   return splitIntoBatches(
-    images.map((image) => renderFigure(image, maxSize, context)),
+    images.map((image) => () => renderFigure(image, maxSize, context)),
     columnCount,
   ).map(keepTogether);
 }
