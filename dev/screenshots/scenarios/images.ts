@@ -2,13 +2,10 @@ import { expect, type Page } from "@playwright/test";
 
 import { injectApiFault } from "../../playwright/api-faults";
 import { disableCondition, enableCondition } from "../../playwright/conditions";
+import { getButton } from "../../playwright/controls";
 import { createPhoto, pickImages } from "../../playwright/image-picker";
 import { openNewestCycle } from "../../playwright/open-cycle";
-import {
-  getButton,
-  getThumbnails,
-  launchWithImages,
-} from "../../playwright/open-images";
+import { getThumbnails, launchWithImages } from "../../playwright/open-images";
 import { createImageClient } from "../../playwright/server-images";
 import { scenario } from "../scenario";
 

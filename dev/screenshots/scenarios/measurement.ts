@@ -1,11 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { enableCondition } from "../../playwright/conditions";
-import {
-  dragElement,
-  getButton,
-  openMeasurement,
-} from "../../playwright/open-images";
+import { getButton } from "../../playwright/controls";
+import { dragElement, openMeasurement } from "../../playwright/open-images";
 import { openNewestSession } from "../../playwright/open-session";
 import { scenario } from "../scenario";
 

@@ -115,7 +115,7 @@ describe("the photo consent reminder", () => {
   test("mentions a missing consent and blocks nothing", async () => {
     await renderWithConsent(null);
 
-    expect(screen.getByText(/^No consent to photos/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Consent to photos isn’t/)).toBeOnTheScreen();
     expect(getButton("Add image")).toBeEnabled();
   });
 

@@ -6,13 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { SectionHeader } from "../../../components/section-header";
 import { Text } from "../../../components/text";
 import type { PatientRecords } from "../../../core/records/record-types";
+import { splitIntoBatches } from "../../../core/storage/grouping";
 import { spacing } from "../../../theme/tokens";
-import { splitIntoRows } from "../domain/grid-rows";
-import {
-  getScopeType,
-  type ImageScope,
-  selectDisplayedImages,
-} from "../domain/image-selection";
+import { selectDisplayedImages } from "../domain/image-selection";
 import { useAddImages } from "../hooks/use-add-images";
 import { useColumnCount } from "../hooks/use-column-count";
 import { AddImageTile } from "./add-image-tile";
@@ -24,28 +20,29 @@ import { TILE_GAP, TileRow } from "./tile-row";
 const MIN_TILE_WIDTH = 64;
 
 /** A section is not virtualised, so it leaves further rows to "See all". */
-const MAX_ROW_COUNTS = { patient: 1, session: 3, cycle: 8 } as const;
+const MAX_ROW_COUNTS = { patient: 1, session: 3 } as const;
 
-interface ImageSectionProps extends ImageScope {
+interface ImageSectionProps {
   readonly records: PatientRecords;
+  readonly sessionId?: string;
 }
 
-/** The heading and thumbnails of a session, a cycle or the whole patient. */
+/** The heading and thumbnails of a session, or else of the whole patient. */
 export function ImageSection({
   records,
-  ...scope
+  sessionId,
 }: ImageSectionProps): ReactNode {
   const { t } = useTranslation("images");
   const navigation = useNavigation();
   const columnCount = useColumnCount(MIN_TILE_WIDTH);
   const { id: patientId, photoConsent } = records.patient;
+  const scope = { sessionId };
   const { openPicker, progress, sheets } = useAddImages(patientId, scope);
   const images = selectDisplayedImages(records, scope);
-  const scopeType = getScopeType(scope);
+  const scopeType = sessionId === undefined ? "patient" : "session";
   const params = { patientId, ...scope };
 
-  // A cycle has no images of its own.
-  const addTile = scopeType !== "cycle" && (
+  const addTile = (
     <AddImageTile key="add" disabled={progress !== null} onPress={openPicker} />
   );
   const thumbnails = images.map((image) => (
@@ -58,10 +55,7 @@ export function ImageSection({
       }
     />
   ));
-  const rows = splitIntoRows(
-    addTile ? [addTile, ...thumbnails] : thumbnails,
-    columnCount,
-  );
+  const rows = splitIntoBatches([addTile, ...thumbnails], columnCount);
   const seeAllAction = {
     label: t("seeAll", { total: images.length }),
     onPress: () => navigation.navigate("PatientImages", params),
@@ -75,7 +69,7 @@ export function ImageSection({
       />
       {images.length === 0 ? (
         <View style={styles.empty}>
-          {addTile && <View style={styles.emptyTile}>{addTile}</View>}
+          <View style={styles.emptyTile}>{addTile}</View>
           <Text variant="caption" color="textSecondary" style={styles.hint}>
             {t(`empty.${scopeType}`)}
           </Text>
@@ -90,7 +84,7 @@ export function ImageSection({
         </View>
       )}
       {progress && <ImportProgress {...progress} />}
-      {addTile && <ConsentReminder consent={photoConsent} />}
+      <ConsentReminder consent={photoConsent} />
       {sheets}
     </View>
   );

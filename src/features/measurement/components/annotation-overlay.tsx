@@ -17,15 +17,23 @@ const SECTOR_OPACITY = 0.45;
 interface AngleDrawingProps {
   readonly points: AnglePoints;
   readonly frame: ImageFrame;
+  readonly isMeasured: boolean;
 }
 
-function AngleDrawing({ points, frame }: AngleDrawingProps): ReactNode {
+function AngleDrawing({
+  points,
+  frame,
+  isMeasured,
+}: AngleDrawingProps): ReactNode {
   const { colors } = useTheme();
   const { armsPath, sectorPath } = buildAngleShape(
     projectAnglePoints(points, frame),
     frame.width * SECTOR_RADIUS_RATIO,
   );
 
+  if (!isMeasured) {
+    return <OutlinedPath path={armsPath} variant="angle" isDashed />;
+  }
   return (
     <>
       <Path
@@ -43,6 +51,8 @@ interface AnnotationOverlayProps extends PropsWithChildren {
   readonly image: PatientImage;
   readonly frame: ImageFrame;
   readonly hasGrid: boolean;
+  /** False while `image.anglePoints` are the tool's initial positions. */
+  readonly isAngleMeasured?: boolean;
 }
 
 /** Draws the grid, the plumb line, the angle and SVG `children` over the parent view. */
@@ -50,6 +60,7 @@ export function AnnotationOverlay({
   image,
   frame,
   hasGrid,
+  isAngleMeasured = true,
   children,
 }: AnnotationOverlayProps): ReactNode {
   const { anglePoints, plumbLineX } = image;
@@ -72,7 +83,13 @@ export function AnnotationOverlay({
             isDashed
           />
         )}
-        {anglePoints && <AngleDrawing points={anglePoints} frame={frame} />}
+        {anglePoints && (
+          <AngleDrawing
+            points={anglePoints}
+            frame={frame}
+            isMeasured={isAngleMeasured}
+          />
+        )}
         {children}
       </Svg>
     </View>

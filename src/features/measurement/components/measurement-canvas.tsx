@@ -48,7 +48,12 @@ export function MeasurementCanvas({
   return (
     <View onLayout={handleLayout} style={styles.canvas}>
       <FullImage date={previewImage.date} file={file} frame={frame}>
-        <AnnotationOverlay image={previewImage} frame={frame} hasGrid={hasGrid}>
+        <AnnotationOverlay
+          image={previewImage}
+          frame={frame}
+          hasGrid={hasGrid}
+          isAngleMeasured={editor.angleDeg !== null}
+        >
           {handles.map(({ id, point, center }) => (
             <OutlinedPath
               key={id}

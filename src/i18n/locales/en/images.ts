@@ -35,7 +35,7 @@ export const images = {
     failed: "Upload failed",
   },
   consent: {
-    missing: "No consent to photos on the patient card.",
+    missing: "Consent to photos isn’t recorded on the patient card.",
     withdrawn: "Consent to photos was withdrawn on {{date}}.",
   },
   sources: {
