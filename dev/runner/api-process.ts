@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import killProcessTree from "tree-kill";
@@ -8,6 +9,7 @@ import type { Environment } from "./python";
 import { spawnPython } from "./python";
 import { SetupError } from "./setup-error";
 
+const UVICORN_SCRIPT_PATH = path.join(__dirname, "run_uvicorn.py");
 const STARTUP_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 100;
 
@@ -42,8 +44,6 @@ export function buildApiEnvironment(settings: ApiSettings): Environment {
 
 export function buildUvicornArguments(host: string, port: number): string[] {
   return [
-    "-m",
-    "uvicorn",
     "app.main:create_app",
     "--factory",
     `--host=${host}`,
@@ -74,6 +74,7 @@ export async function startApiProcess(
 ): Promise<ApiProcess> {
   const child = spawnPython(
     [
+      UVICORN_SCRIPT_PATH,
       ...buildUvicornArguments(LOOPBACK_HOST, options.port),
       `--workers=${options.workerCount}`,
       "--log-level=warning",
@@ -85,10 +86,6 @@ export async function startApiProcess(
   for (const stream of [child.stdout, child.stderr]) {
     stream.on("data", (chunk: Buffer) => process.stderr.write(chunk));
   }
-
-  const terminateChild = (): boolean => child.kill();
-  process.once("exit", terminateChild);
-  child.once("exit", () => process.off("exit", terminateChild));
 
   function hasExited(): boolean {
     return child.exitCode !== null || child.signalCode !== null;

@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { once } from "node:events";
 import path from "node:path";
 
 import { spawnPython, waitForSuccess } from "./python";

@@ -87,7 +87,7 @@ function startApiAndMetro(
     [
       {
         name: "api",
-        command: `${PYTHON_PATH} ${uvicornArguments} --reload --reload-dir=app --log-level=warning`,
+        command: `${PYTHON_PATH} -m uvicorn ${uvicornArguments} --reload --reload-dir=app --log-level=warning`,
         cwd: SERVER_DIRECTORY,
         env: apiEnvironment,
       },

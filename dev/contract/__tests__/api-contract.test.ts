@@ -29,7 +29,7 @@ describe.each([
 
   beforeAll(async () => {
     target = await startTarget();
-  });
+  }, 180_000);
   afterAll(() => target?.stop());
 
   describeAuth(api);
