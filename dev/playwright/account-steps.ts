@@ -3,8 +3,6 @@ import type { Page } from "@playwright/test";
 import type { LoginRequest } from "../../src/core/api/generated";
 import { getField, pressButton } from "./controls";
 
-export { getField, pressButton };
-
 export function openSettings(page: Page): Promise<void> {
   return page.getByRole("tab", { name: "Settings" }).click();
 }

@@ -7,8 +7,6 @@ import { pickImages } from "./image-picker";
 import { launchApp } from "./launch-app";
 import { openNewestSession } from "./open-session";
 
-export { getButton };
-
 export function getThumbnails(page: Page): Locator {
   return page.getByRole("button", { name: /^Image of/ });
 }
