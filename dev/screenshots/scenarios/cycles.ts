@@ -7,6 +7,13 @@ scenario("cycle detail", async ({ page, launchSignedIn, captureScreen }) => {
   await page.getByRole("button", { name: "Giulia Marchetti" }).click();
   await page.getByRole("button", { name: "Lumbar, Pelvis" }).click();
   await expect(page.getByRole("heading", { name: "Sessions" })).toBeVisible();
+  // The grid is virtualised, so its thumbnails download only once it has been in view.
+  await page.getByRole("heading", { name: "Sessions" }).hover();
+  await page.mouse.wheel(0, 2_000);
+  await expect(page.getByRole("heading", { name: "Images" })).toBeInViewport();
+  await expect(page.getByRole("button", { name: "Downloading" })).toHaveCount(
+    0,
+  );
   await captureScreen("detail", { fullHeight: true });
 
   await page.getByRole("button", { name: "Edit" }).click();

@@ -76,6 +76,24 @@ scenario("first patient", async ({ page, launchSignedIn, captureScreen }) => {
   await captureScreen("detail-deleted");
 });
 
+scenario("empty filters", async ({ page, launchSignedIn, captureScreen }) => {
+  await launchSignedIn("empty");
+  await pressButton(page, "Add patient");
+  await page.getByLabel("First name").fill("Ana");
+  await page.getByLabel("Last name").fill("Silva");
+  await pressButton(page, "Save");
+  await waitForHeading(page, "Ana Silva");
+  await page.reload();
+
+  await page.getByRole("radio", { name: "In treatment" }).click();
+  await waitForHeading(page, "Nobody is in treatment");
+  await captureScreen("list-none-in-treatment");
+
+  await page.getByRole("radio", { name: "Archived" }).click();
+  await waitForHeading(page, "No archived patients");
+  await captureScreen("list-none-archived");
+});
+
 scenario("patient detail", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
   await pressButton(page, /Giulia Marchetti/);

@@ -1,6 +1,8 @@
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { IconButton } from "../../../components/icon-button";
 import { Screen } from "../../../components/screen";
@@ -45,13 +47,19 @@ export function PatientListScreen({
     }
     if (matches[filter].length === 0) {
       return (
-        <NoMatchState
-          query={query}
-          filter={filter}
-          matches={matches}
-          onChangeFilter={setFilter}
-          onClearQuery={() => setSearchText("")}
-        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          automaticOffset
+          style={styles.noMatch}
+        >
+          <NoMatchState
+            query={query}
+            filter={filter}
+            matches={matches}
+            onChangeFilter={setFilter}
+            onClearQuery={() => setSearchText("")}
+          />
+        </KeyboardAvoidingView>
       );
     }
     return (
@@ -91,3 +99,7 @@ export function PatientListScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  noMatch: { flex: 1 },
+});
