@@ -59,7 +59,7 @@ test("the deletion sheet names the session's number and date", async () => {
   await pressButton("More actions");
   await pressButton("Delete session");
 
-  expect(screen.getByText("Delete session 2 of 9 Jan 2027?")).toBeOnTheScreen();
+  expect(screen.getByText("Delete session 2 (9 Jan 2027)?")).toBeOnTheScreen();
 });
 
 test("a confirmed deletion removes the session and leaves its screen", async () => {

@@ -15,7 +15,7 @@ export const sessions = {
     datePickerTitle: "Session date",
     dateChanged: "Session moved to {{date}}.",
     delete: "Delete session",
-    deleteTitle: "Delete session {{number, number}} of {{date}}?",
+    deleteTitle: "Delete session {{number, number}} ({{date}})?",
     deleteMessage:
       "Its assessments, notes and images will be deleted too. This can’t be undone.",
     deleted: "Session deleted.",
