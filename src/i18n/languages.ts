@@ -20,7 +20,7 @@ interface LanguageDefinition {
   readonly loadResources: () => Translation<typeof en>;
 }
 
-/** The first entry is the fallback. A new language needs one directory in `locales/` and one entry. */
+/** A device without a supported language gets the first entry. */
 export const LANGUAGES = [
   {
     code: "en",

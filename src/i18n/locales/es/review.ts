@@ -132,7 +132,7 @@ export const review = {
   sync: {
     title: "Sincronización",
     syncNow: "Sincronizar ahora",
-    lastSync: "Última sincronización",
+    lastSync: "Última vez",
     never: "Aún no",
     unsentEdits: "Cambios sin enviar",
     unsentImages: "Imágenes sin enviar",

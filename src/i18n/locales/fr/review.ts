@@ -133,7 +133,7 @@ export const review = {
   sync: {
     title: "Synchronisation",
     syncNow: "Synchroniser",
-    lastSync: "Dernière synchronisation",
+    lastSync: "Dernière fois",
     never: "Pas encore",
     unsentEdits: "Modifications non envoyées",
     unsentImages: "Images non envoyées",

@@ -135,7 +135,7 @@ export const review = {
   sync: {
     title: "Sincronizzazione",
     syncNow: "Sincronizza ora",
-    lastSync: "Ultima sincronizzazione",
+    lastSync: "Ultima volta",
     never: "Non ancora",
     unsentEdits: "Modifiche non inviate",
     unsentImages: "Immagini non inviate",

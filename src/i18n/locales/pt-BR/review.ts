@@ -132,7 +132,7 @@ export const review = {
   sync: {
     title: "Sincronização",
     syncNow: "Sincronizar agora",
-    lastSync: "Última sincronização",
+    lastSync: "Última vez",
     never: "Ainda não",
     unsentEdits: "Alterações não enviadas",
     unsentImages: "Imagens não enviadas",
