@@ -36,6 +36,10 @@ scenario("expired token", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
   await expect(page.getByText("Please sign in again.")).toBeVisible();
   await captureScreen("sign-in-expired", { fullHeight: true });
+
+  await pressButton(page, "Remove");
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen("remove-records");
 });
 
 scenario("registration", async ({ page, captureScreen }) => {

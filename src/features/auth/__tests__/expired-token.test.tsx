@@ -3,9 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
 import {
   editSurgeryHistory,
+  getStoredText,
   renderPatientList,
 } from "../../account/__tests__/render-settings";
-import { disconnectDevice, submitSignIn } from "./form-steps";
+import { disconnectDevice, pressButton, submitSignIn } from "./form-steps";
 
 async function renderExpiredTokenWithUnsentEdit() {
   const app = await renderPatientList({ prepareDevice: disconnectDevice });
@@ -65,4 +66,26 @@ test("another user sends none of the edits", async () => {
     .filter(({ method }) => method !== "GET")
     .map(({ path }) => path);
   expect(writePaths).toEqual(["/auth/login"]);
+});
+
+test("a confirmed removal erases the kept records", async () => {
+  const { user, services } = await renderExpiredTokenWithUnsentEdit();
+
+  await pressButton(user, "Remove");
+  await pressButton(user, "Remove records");
+
+  expect(getStoredText(services)).not.toMatch(/Marchetti|Appendectomy/);
+  expect(screen.queryByText(/kept on this device/)).toBeNull();
+});
+
+test("a failed removal is reported", async () => {
+  const { user, services } = await renderExpiredTokenWithUnsentEdit();
+  services.keyValueStorage.setWritesFailing(true);
+
+  await pressButton(user, "Remove");
+  await pressButton(user, "Remove records");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "Couldn’t remove the records. Try again.",
+  );
 });

@@ -1,10 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StatusBar, StyleSheet, View } from "react-native";
 
-import { Banner } from "../../../components/banner";
 import { Text } from "../../../components/text";
 import { TextButton } from "../../../components/text-button";
 import { useZodForm } from "../../../components/use-zod-form";
@@ -13,6 +11,7 @@ import type { StackScreenProps } from "../../../navigation/route-params";
 import { spacing } from "../../../theme/tokens";
 import { EmailField, PasswordField } from "../components/credential-fields";
 import { HeroScreen } from "../components/hero-screen";
+import { KeptRecordsBanner } from "../components/kept-records-banner";
 import { SubmitControls } from "../components/submit-controls";
 import { signInSchema } from "../domain/auth-schemas";
 import { useAuthSubmission } from "../hooks/use-auth-submission";
@@ -46,13 +45,7 @@ export function SignInScreen({
       <Text role="heading" variant="heading">
         {t("signIn.title")}
       </Text>
-      {previousEmail !== null && (
-        <Banner
-          tone="primary"
-          icon={ShieldCheck}
-          message={t("signIn.recordsKept")}
-        />
-      )}
+      {previousEmail !== null && <KeptRecordsBanner email={previousEmail} />}
       <View style={styles.fields}>
         <EmailField form={form} name="email" nextField="password" />
         <View style={[styles.row, styles.passwordLabel]}>

@@ -17,6 +17,14 @@ export const auth = {
     recordsKept:
       "Please sign in again. Your records and unsent changes are kept on this device.",
   },
+  removal: {
+    action: "Remove",
+    title: "Remove these records?",
+    message:
+      "The records of {{email}} will be removed from this device. Changes that were never sent will be lost.",
+    confirm: "Remove records",
+    failed: "Couldn’t remove the records. Try again.",
+  },
   register: {
     title: "Create an account",
     heading: "Welcome to Aplomb",

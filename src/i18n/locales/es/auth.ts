@@ -17,6 +17,14 @@ export const auth = {
     recordsKept:
       "Vuelve a acceder. Tus fichas y los cambios sin enviar siguen en este dispositivo.",
   },
+  removal: {
+    action: "Quitar",
+    title: "¿Quitar estas fichas?",
+    message:
+      "Las fichas de {{email}} se quitarán de este dispositivo. Los cambios sin enviar se perderán.",
+    confirm: "Quitar las fichas",
+    failed: "No se han podido quitar las fichas. Inténtalo de nuevo.",
+  },
   register: {
     title: "Crear una cuenta",
     heading: "Te damos la bienvenida a Aplomb",

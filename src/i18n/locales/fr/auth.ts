@@ -17,6 +17,14 @@ export const auth = {
     recordsKept:
       "Veuillez vous reconnecter. Vos dossiers et vos modifications non envoyées restent sur cet appareil.",
   },
+  removal: {
+    action: "Effacer",
+    title: "Effacer ces dossiers\u00a0?",
+    message:
+      "Les dossiers de {{email}} seront effacés de cet appareil. Les modifications jamais envoyées seront perdues.",
+    confirm: "Effacer les dossiers",
+    failed: "Impossible d’effacer les dossiers. Réessayez.",
+  },
   register: {
     title: "Créer un compte",
     heading: "Bienvenue dans Aplomb",

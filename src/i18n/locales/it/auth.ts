@@ -17,6 +17,14 @@ export const auth = {
     recordsKept:
       "Accedi di nuovo. Le cartelle e le modifiche non inviate restano su questo dispositivo.",
   },
+  removal: {
+    action: "Rimuovi",
+    title: "Rimuovere queste cartelle?",
+    message:
+      "Le cartelle di {{email}} saranno rimosse da questo dispositivo. Le modifiche mai inviate andranno perse.",
+    confirm: "Rimuovi le cartelle",
+    failed: "Impossibile rimuovere le cartelle. Riprova.",
+  },
   register: {
     title: "Crea un account",
     heading: "Ti diamo il benvenuto in Aplomb",

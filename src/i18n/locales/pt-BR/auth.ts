@@ -17,6 +17,14 @@ export const auth = {
     recordsKept:
       "Entre de novo. Seus prontuários e as alterações não enviadas continuam neste dispositivo.",
   },
+  removal: {
+    action: "Remover",
+    title: "Remover estes prontuários?",
+    message:
+      "Os prontuários de {{email}} serão removidos deste dispositivo. As alterações não enviadas serão perdidas.",
+    confirm: "Remover prontuários",
+    failed: "Não foi possível remover os prontuários. Tente novamente.",
+  },
   register: {
     title: "Criar uma conta",
     heading: "Boas-vindas ao Aplomb",
