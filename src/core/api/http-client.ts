@@ -2,7 +2,7 @@ import axios, { type AxiosRequestConfig } from "axios";
 
 import type { ApiTransport } from "../services/network-services";
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 /** On Android a timeout covers the whole transfer. */
 export const IMAGE_TIMEOUT_MS = 120_000;
 

@@ -40,7 +40,7 @@ async function sendEntries(
     const { changeSet, ...result } = parseRefusal(error);
     // The refusal of a whole batch, such as a proxy's 413, applies to no entry in particular.
     if (singleRequest === undefined)
-      return sendEntries(api, entries.slice(0, 1));
+      return sendEntries(api, entries.slice(0, Math.floor(entries.length / 2)));
     return { results: [result], changeSet };
   }
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
+import { addAdaptiveTimeout } from "../api/adaptive-timeout";
 import { createAuthorizedSender, type TokenSource } from "../api/http-client";
 import { createSyncApi } from "../api/sync-api";
 import type { AppLifecycle } from "../services/device-services";
@@ -43,7 +44,10 @@ interface SyncEngineOptions extends Omit<SyncContext, "api"> {
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { apiTransport, tokenSource, queue, checkpoint } = options;
   const monitor = createConnectionMonitor();
-  const sendRequest = createAuthorizedSender(apiTransport, tokenSource);
+  const sendRequest = addAdaptiveTimeout(
+    createAuthorizedSender(apiTransport, tokenSource),
+    options.clock,
+  );
   let abortController = new AbortController();
   let subscriptions: Unsubscribe[] = [];
   let isStarted = false;

@@ -47,7 +47,7 @@ describe("pushing", () => {
     });
   });
 
-  test("keeps each batch under 2 MB", async () => {
+  test("keeps each batch under 1 MB", async () => {
     const { device, server } = await setUpOfflineDevice();
     for (let number = 10; number < 60; number += 1)
       device.saveNotes(number + "€".repeat(19_990));
@@ -57,8 +57,21 @@ describe("pushing", () => {
     const byteCounts = server.requests.map(({ body }) =>
       Buffer.byteLength(JSON.stringify(body ?? "")),
     );
-    expect(Math.max(...byteCounts)).toBeLessThan(2 * 1024 * 1024);
+    expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
     expect(device.getQueue()).toMatchObject({ writes: [], refused: [] });
+  });
+
+  test("halves a batch that is refused as a whole", async () => {
+    const { device, server } = await setUpOfflineDevice();
+    for (const number of [1, 2, 3, 4]) await device.saveNotes(`Note ${number}`);
+    server.setFault({ type: "status", status: 413, requestCount: 1 });
+
+    await device.goOnline();
+
+    const batchSizes = server.requests.flatMap(
+      ({ body }) => JSON.parse(body ?? "{}").writes?.length ?? [],
+    );
+    expect(batchSizes).toEqual([4, 2, 2]);
   });
 
   test("falls back to single requests when a whole batch is refused", async () => {
