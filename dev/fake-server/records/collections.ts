@@ -45,7 +45,7 @@ export const COLLECTIONS: Record<Collection, CollectionDefinition> = {
   images: {
     changeKey: "images",
     writeSchema: schemas.zImageWrite,
-    deletion: "unconditional",
+    deletion: "conditional",
   },
   "list-items": {
     changeKey: "listItems",

@@ -116,8 +116,11 @@ test("a pg_dump and pg_restore round trip loses no edit, deletion or image file"
     [1, "syncNow"],
     [0, "restoreBackup"],
     [0, async () => expect(await countRows(account, "sessions")).toBe(1)],
-    [2, "editField"],
+    [2, "createListItem"],
     [2, "syncNow"],
+    // Repeats the deletion before another write under the patient makes the app ask again.
+    [0, "syncNow"],
+    [2, "editField"],
   ]);
 
   expect(await countRows(account, "sessions")).toBe(2);

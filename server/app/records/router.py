@@ -87,9 +87,9 @@ def put_image(body: schemas.ImageWrite, writer: Writer) -> Response:
     return writer.put_record(Collection.IMAGES, body)
 
 
-@router.delete("/images/{id}", response_model=ChangeSet)
-def delete_image(writer: Writer) -> Response:
-    return writer.delete_record(Collection.IMAGES)
+@router.delete("/images/{id}", response_model=ChangeSet, responses=DELETE_ERRORS)
+def delete_image(writer: Writer, since: Timestamp | None = None) -> Response:
+    return writer.delete_record(Collection.IMAGES, since)
 
 
 @router.put("/list-items/{id}", response_model=ChangeSet, responses=PUT_ERRORS)

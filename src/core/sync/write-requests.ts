@@ -1,21 +1,16 @@
 import type { WriteRequest } from "../api/sync-api";
 import type { DeleteEntry, WriteEntry } from "../queue/queue-entry";
-import type { Collection } from "../records/record-types";
+import { PATIENT_COLLECTIONS } from "../records/record-set";
 
 const MAX_BATCH_WRITE_COUNT = 200;
-/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so the body stays under the 2 MB limit. */
-const MAX_BATCH_TEXT_LENGTH = 660_000;
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so the body stays under 1 MB, a common proxy limit. */
+const MAX_BATCH_TEXT_LENGTH = 330_000;
 /** Stands for a null cursor, because a DELETE without `since` is unconditional. */
 const EARLIEST_CURSOR = "1970-01-01T00:00:00.000Z";
-const CONDITIONALLY_DELETED: readonly Collection[] = [
-  "patients",
-  "cycles",
-  "sessions",
-];
 
 /** Whether the server refuses `entry` after another device's write under the same patient. */
 export function isConditionalDeletion(entry: DeleteEntry): boolean {
-  return CONDITIONALLY_DELETED.includes(entry.collection);
+  return PATIENT_COLLECTIONS.includes(entry.collection);
 }
 
 export function buildWriteRequest(entry: WriteEntry): WriteRequest {

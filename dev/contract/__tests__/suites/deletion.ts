@@ -146,6 +146,7 @@ export function describeDeletion(api: ContractApi) {
       ["patients", "patient"],
       ["cycles", "cycle"],
       ["sessions", "session"],
+      ["images", "image"],
     ] as const)(
       "on %s gets 409 after another device wrote under the patient",
       async (collection, rowName) => {

@@ -57,3 +57,24 @@ test("deleting a patient keeps an edit that a queued deletion had hidden", async
 
   expect(account.getRows().sessions).toMatchObject([{ notes: "Unseen note" }]);
 });
+
+test("deleting an image that another device has measured asks again", async () => {
+  const { device, account, patient } = await setUpDevice();
+  const { id } = await device.importSessionImage();
+  await device.waitUntilIdle();
+  device.goOffline();
+  await device.actions.deleteRecord({
+    collection: "images",
+    patientId: patient.id,
+    id,
+  });
+  account.seedRows({
+    images: [{ ...account.getRows().images[0], plumbLineX: 700 }],
+  });
+
+  await device.goOnline();
+
+  expect(device.getReviewItems()).toMatchObject([
+    { type: "refused-deletion", record: { plumbLineX: 700 } },
+  ]);
+});

@@ -3,6 +3,7 @@ import {
   advanceTime,
   createPractice,
   launchDevice,
+  setUpDevice,
 } from "../../__tests__/test-practice";
 
 const PAGE_DELAY_MS = 100;
@@ -53,4 +54,15 @@ test("an edit waits for the page in flight, not for its whole group", async () =
   expect(account.getRows().patients).toContainEqual(
     expect.objectContaining({ notes: "Edited note" }),
   );
+});
+
+test("an id that the server accepts without UUID variant bits does not block the pull", async () => {
+  const { device, account } = await setUpDevice();
+
+  account.seedRows({
+    patients: [buildPatient({ id: "11111111-1111-1111-1111-111111111111" })],
+  });
+  await device.waitUntilIdle();
+
+  expect(device.getIndex()).toHaveLength(2);
 });
