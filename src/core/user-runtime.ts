@@ -61,7 +61,7 @@ export interface UserRuntime {
   readonly recordActions: RecordActions;
   readonly reviewActions: ReviewActions;
   readonly imageActions: ImageActions;
-  /** Syncs first, so that the export includes this device's latest edits. */
+  /** The export holds only what has synced. */
   downloadExport(language: ApiLanguage): Promise<ExportResult>;
   /** Loads the stored state, then starts syncing. A failure shows in `loadStore`. */
   start(): Promise<void>;
@@ -189,11 +189,8 @@ export function createUserRuntime({
       writer,
       saveRecords,
     }),
-    async downloadExport(language) {
-      await recordActions.flushPendingSaves();
-      await sync.syncNow();
-      return downloadExport(downloadApi, clock, language);
-    },
+    downloadExport: (language) =>
+      downloadExport({ downloadApi, clock, userId: user.id }, language),
     start,
     stop,
     async close() {

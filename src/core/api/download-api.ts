@@ -26,18 +26,29 @@ export function createDownloadApi(
   fileStorage: FileStorage,
   tokenSource: TokenSource,
 ): DownloadApi {
-  function downloadFile(
+  /** A download cannot be aborted, so it can end after a sign-out has erased the user's files. */
+  async function discardFileIfSignedOut(location: FileLocation): Promise<void> {
+    try {
+      tokenSource.getToken();
+    } catch (error) {
+      await fileStorage.deletePath(location);
+      throw error;
+    }
+  }
+
+  async function downloadFile(
     path: string,
     destination: FileLocation,
     timeoutMs: number,
   ): Promise<void> {
-    return sendAuthorized(tokenSource, async (headers) => {
+    await sendAuthorized(tokenSource, async (headers) => {
       const status = await fileStorage
         .downloadFile({ url: baseUrl + path, headers, destination, timeoutMs })
         // Rethrown below as an `ApiError` without a status.
         .catch(() => null);
       if (status !== 200) throw new ApiError(status);
     });
+    await discardFileIfSignedOut(destination);
   }
 
   return {

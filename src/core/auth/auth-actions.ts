@@ -26,7 +26,10 @@ export interface AuthActions {
   deleteAccount(
     request: DeleteAccountRequest,
   ): Promise<AuthResult<"wrong-password">>;
-  /** Erases the user's records, unsent edits, preferences and files from the device. */
+  /**
+   * Erases the user's records, unsent edits, preferences and files from the
+   * device. After an expired token, applies to the user of `previousEmail`.
+   */
   signOut(): Promise<AuthResult>;
   /** Shows Sign-in and keeps the user's records, as an expired token does. */
   requireSignIn(): Promise<void>;

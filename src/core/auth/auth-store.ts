@@ -30,7 +30,7 @@ export interface AuthStore extends TokenSource {
   saveAuth(auth: AuthResponse): Promise<void>;
   /** Signs out and keeps the user's records for their next sign-in. */
   discardToken(): Promise<void>;
-  /** Signs out and erases the user's records and files. */
+  /** Signs out and erases the user's records and files, also after `discardToken`. */
   eraseUser(): Promise<void>;
 }
 
@@ -48,6 +48,8 @@ export function createAuthStore({
   const store = createStore<AuthState>(() => ({ status: "loading" }));
   const enqueueTask = createTaskQueue();
   let currentToken: string | null = null;
+  /** Outlives a discarded token, as the user's records do. */
+  let currentUser: User | null = null;
 
   function setAuth(state: AuthState, token: string | null = null): void {
     currentToken = token;
@@ -64,6 +66,7 @@ export function createAuthStore({
     if (status === "failed") setAuth({ status: "loading" });
     await loadDevicePreferences();
     const { user, token } = await authStorage.readAuth();
+    currentUser = user;
     if (user !== null && token !== null) {
       setAuth({ status: "signed-in", user, hasEnteredPassword: false }, token);
     } else {
@@ -99,15 +102,16 @@ export function createAuthStore({
     },
     async saveAuth(auth) {
       await authStorage.writeAuth(auth);
+      currentUser = auth.user;
       setAuth(
         { status: "signed-in", user: auth.user, hasEnteredPassword: true },
         auth.token,
       );
     },
     async eraseUser() {
-      const state = store.getState();
-      if (state.status !== "signed-in") return;
-      await authStorage.beginErasure(state.user.id);
+      if (currentUser === null) return;
+      await authStorage.beginErasure(currentUser.id);
+      currentUser = null;
       setAuth({ status: "signed-out", previousEmail: null });
       await authStorage.completeErasure().catch(showStorageFailure);
     },

@@ -9,14 +9,20 @@ export type ExportResult =
   | { readonly status: "downloaded"; readonly file: SharedFile }
   | { readonly status: "failed" };
 
+interface ExportOptions {
+  readonly downloadApi: DownloadApi;
+  readonly clock: Clock;
+  readonly userId: string;
+}
+
 /** Downloads the ZIP file of the account's records and images. */
 export async function downloadExport(
-  downloadApi: DownloadApi,
-  clock: Clock,
+  { downloadApi, clock, userId }: ExportOptions,
   language: ApiLanguage,
 ): Promise<ExportResult> {
   const date = formatISO(clock.getCurrentTime(), { representation: "date" });
-  const location = getSharedFileLocation(`aplomb-export-${date}.zip`);
+  // Under `userId`, so that the late download of a previous user cannot replace the file.
+  const location = getSharedFileLocation(`${userId}/aplomb-export-${date}.zip`);
   try {
     await downloadApi.downloadExport(language, location);
     return {

@@ -45,7 +45,7 @@ export interface ImageFiles {
   deleteFiles(image: ImageReference): Promise<void>;
   /** Keeps the files of displayed images and of pending or refused uploads. */
   deleteUnusedFiles(patientId: string): Promise<void>;
-  /** Makes unfinished imports and downloads discard their files. */
+  /** Makes unfinished imports and thumbnails discard their files. */
   close(): void;
 }
 
@@ -123,7 +123,6 @@ export function createImageFiles({
     const fullLocation = getLocation(image, "full");
     if (!(await fileStorage.hasFile(fullLocation))) {
       await downloadApi.downloadImage(image.id, fullLocation);
-      await discardFileIfClosed(fullLocation);
     }
     if (!(await fileStorage.hasFile(getLocation(image, variant)))) {
       await enqueueFileTask(() => writeThumbnail(image));

@@ -79,6 +79,18 @@ describe("signing out", () => {
     expect(await device.services.tokenStorage.readToken()).toBeNull();
   });
 
+  test("erases the kept records of an account whose token was rejected", async () => {
+    const { device, server } = await setUpDevice();
+    server.expireTokens();
+    await device.user.sync.syncNow();
+
+    await device.runtime.authActions.signOut();
+
+    expect([...device.services.keyValueStorage.values.keys()]).toEqual([
+      "device/installation",
+    ]);
+  });
+
   test("is completed at the next launch after an interruption", async () => {
     const { device } = await setUpDevice();
     device.services.keyValueStorage.stopAfterWrites(1);
@@ -112,12 +124,12 @@ test("deleting the account erases it from the server and the device", async () =
 
 describe("the export", () => {
   test("stays in the cache until the next launch", async () => {
-    const { device } = await setUpDevice();
+    const { device, account } = await setUpDevice();
     const { files } = device.services.fileStorage;
 
     await device.user.downloadExport("en");
     expect([...files.keys()]).toEqual([
-      "file:///cache/shared/aplomb-export-2027-01-09.zip",
+      `file:///cache/shared/${account.user.id}/aplomb-export-2027-01-09.zip`,
     ]);
 
     await device.restart();
