@@ -3,6 +3,9 @@ import isEqual from "fast-deep-equal";
 import type { FieldValues, Row } from "./record-types";
 
 const HISTORY_PREFIX = "history.";
+/** Matches NUL or a lone surrogate. A surrogate pair is captured, to be kept. */
+const UNSTORABLE_CHARACTER_PATTERN =
+  /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 /** Replaces `history` with one dotted field for each of its sections. */
 export function flattenFields(values: FieldValues): FieldValues {
@@ -55,14 +58,23 @@ export function findChangedFields(
     .map(([field]) => field);
 }
 
-/** Flattens `values`, trims their text and leaves out the undefined ones. */
+/** Pasted text can hold invisible characters that the server refuses and the user cannot find. */
+function normalizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTER_PATTERN, "$1").trim();
+}
+
+function normalizeValue(value: unknown): unknown {
+  if (typeof value === "string") return normalizeText(value);
+  const isNestedObject =
+    typeof value === "object" && value !== null && !Array.isArray(value);
+  return isNestedObject ? normalizeFields({ ...value }) : value;
+}
+
+/** Flattens `values`, normalizes their text and leaves out the undefined ones. */
 export function normalizeFields(values: FieldValues): FieldValues {
   return Object.fromEntries(
     Object.entries(flattenFields(values))
       .filter(([, value]) => value !== undefined)
-      .map(([field, value]) => [
-        field,
-        typeof value === "string" ? value.trim() : value,
-      ]),
+      .map(([field, value]) => [field, normalizeValue(value)]),
   );
 }

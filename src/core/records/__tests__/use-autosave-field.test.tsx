@@ -241,3 +241,17 @@ test("a tap on a sibling of a nested field during typing is kept without a confl
     conflicts: [],
   });
 });
+
+test.each([
+  [useNotes, { notes: "Pain 😀" }],
+  [useScoliosisNotes, { scoliosis: { notes: "Pain 😀" } }],
+])(
+  "%p saves pasted text without its NUL and lone surrogate",
+  async (useField, expectedValues) => {
+    const { account, typeText } = await renderField(useField);
+
+    await typeText("Pa\0in 😀\ud83d", DEBOUNCE_MS);
+
+    expect(account.getRows().sessions).toMatchObject([expectedValues]);
+  },
+);
