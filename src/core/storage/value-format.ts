@@ -1,3 +1,4 @@
+/** A change to the shape of a stored value needs a new version and a migration. See stored-formats.test.ts. */
 const FORMAT_VERSION = 1;
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 1 MB. */
 const MAX_CHUNK_LENGTH = 330_000;

@@ -108,9 +108,11 @@ export function createValueStorage(
     );
     for (const entries of packTransactions(encodedValues)) {
       await storage.setMany(Object.fromEntries(entries));
-      await removeKeys(
-        entries.filter(([, text]) => text === REMOVED_TEXT).map(([key]) => key),
-      );
+      const emptiedKeys = entries
+        .filter(([, text]) => text === REMOVED_TEXT)
+        .map(([key]) => key);
+      // The transaction is committed, and a remaining emptied key reads as absent.
+      await removeKeys(emptiedKeys).catch(() => undefined);
     }
   }
 

@@ -92,3 +92,10 @@ test("rejects a write after close", async () => {
     "storage namespace test/ is closed",
   );
 });
+
+test("reports a write as done when only the removal of its emptied keys fails", async () => {
+  const { keyValueStorage, writeValue } = createStorage();
+  keyValueStorage.removeMany = () => Promise.reject(new Error("disk is full"));
+
+  await expect(writeValue(null)).resolves.toBeUndefined();
+});
