@@ -14,7 +14,7 @@ import { ApiError } from "./http-client";
 /** These 4xx statuses say nothing about the content of the request. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 412, 429];
 
-export interface RefusalResponse extends WriteResult {
+interface RefusalResponse extends WriteResult {
   /** The stored row, which a 409 on a PUT includes. */
   readonly changeSet: ChangeSet | null;
 }

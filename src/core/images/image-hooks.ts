@@ -11,7 +11,7 @@ export type ImageUriState =
   /** The file is not on the device and its download failed. It is retried after each sync. */
   | { readonly status: "unavailable"; retry(): void };
 
-export type UploadState = "pending" | "uploaded" | "failed";
+type UploadState = "pending" | "uploaded" | "failed";
 
 export function useImageActions(): ImageActions {
   return useUserRuntime().imageActions;

@@ -26,13 +26,13 @@ export interface FieldCodec<Name extends EditableCollection, Failure> {
   parseText(text: string, row: RowTypes[Name]): ParseResult<Name, Failure>;
 }
 
-export interface FieldDraft<Failure> {
+interface FieldDraft<Failure> {
   readonly text: string;
   readonly error: Failure | null;
 }
 
 /** The state of one save-as-you-go text field. */
-export interface FieldEditor<Name extends EditableCollection, Failure> {
+interface FieldEditor<Name extends EditableCollection, Failure> {
   readonly scope: Scope;
   /** Holds the typed text from the first keystroke until editing ends. */
   readonly draftStore: StoreApi<FieldDraft<Failure> | null>;

@@ -12,7 +12,7 @@ const INDEX_PREFIX = "index/";
 export type RowsByScope = ReadonlyMap<Scope, readonly CachedRow[]>;
 
 /** The stored copy of the server's rows, and the patient index derived from it. */
-export interface RecordCache {
+interface RecordCache {
   readIndex(): Promise<PatientIndexEntry[]>;
   listScopes(): Promise<Scope[]>;
   /** A scope that is not stored has no rows. */

@@ -25,7 +25,7 @@ export type PatientRecordsState =
   | Exclude<PatientLoadState, { status: "ready" }>
   | ({ readonly status: "ready" } & PatientRecords);
 
-export type SaveState =
+type SaveState =
   | { readonly status: "saving" | "saved" }
   | { readonly status: "failed"; retry(): Promise<SaveResult> };
 
@@ -62,7 +62,7 @@ export function usePatientIndex(): readonly PatientIndexEntry[] {
 }
 
 /** Unlike `usePatientRecords`, does not re-render on edits. */
-export function usePatientLoadState(patientId: string): PatientLoadState {
+function usePatientLoadState(patientId: string): PatientLoadState {
   const { records } = useUserRuntime();
   const status = useStore(useScopeStore(patientId), (state) =>
     state.status === "ready" && state.view.patients.length === 0

@@ -17,11 +17,11 @@ export interface AutosaveText {
   onBlur(): void;
 }
 
-export interface AutosaveField<Failure> extends AutosaveText {
+interface AutosaveField<Failure> extends AutosaveText {
   readonly error: Failure | null;
 }
 
-export type TextFieldName<Name extends EditableCollection> =
+type TextFieldName<Name extends EditableCollection> =
   | {
       [
         Field in keyof EditableValues<Name> & string

@@ -11,7 +11,7 @@ export interface ConnectionState {
   readonly isSlow: boolean;
 }
 
-export interface ConnectionMonitor {
+interface ConnectionMonitor {
   readonly store: StoreApi<ConnectionState>;
   /** Returns `api` with every request but an image upload watched for slowness. */
   watchRequests(api: SyncApi): SyncApi;

@@ -10,7 +10,7 @@ import type { SyncContext } from "./sync-context";
 import { createTaskRunner, type TaskRunner } from "./task-runner";
 
 /** Uploads beside the sync loop, so that a slow image never delays an edit. */
-export interface ImageUploader extends TaskRunner {
+interface ImageUploader extends TaskRunner {
   /** The ids of the images whose last upload attempt failed. */
   readonly failedIdsStore: StoreApi<readonly string[]>;
   resetBackoff(): void;

@@ -9,7 +9,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 const zLiveMessage = zChangeSet.pick({ lastWriteAt: true });
 
-export interface LiveUpdates {
+interface LiveUpdates {
   /** Keeps a socket open, reconnecting as needed, until `disconnect`. */
   connect(): void;
   disconnect(): void;

@@ -2,7 +2,7 @@ const FIRST_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 5 * 60_000;
 
 /** A timer whose delay doubles with each use. */
-export interface RetryTimer {
+interface RetryTimer {
   isScheduled(): boolean;
   /** Does nothing when a retry is already scheduled. */
   scheduleRetry(): void;
