@@ -20,8 +20,6 @@ export interface EditOracle {
   ): void;
   /** Permits the loss of markers that a user saw and then replaced or deleted. */
   releaseMarkers(markers: readonly string[]): void;
-  /** An image's annotations end with the image, whoever made them. */
-  linkAnnotation(marker: string, storageKey: string): void;
   getSavedCount(): number;
   findLostMarkers(survivingMarkers: ReadonlySet<string>): string[];
   findLostDeletions(
@@ -70,7 +68,6 @@ export function findReviewMarkers(item: ReviewItem): string[] {
 export function createEditOracle(): EditOracle {
   const savedMarkers = new Set<string>();
   const releasedMarkers = new Set<string>();
-  const annotatedImages = new Map<string, string>();
   const deletionAncestors = new Map<string, readonly string[]>();
   let editCount = 0;
 
@@ -89,9 +86,6 @@ export function createEditOracle(): EditOracle {
     releaseMarkers(markers) {
       for (const marker of markers) releasedMarkers.add(marker);
     },
-    linkAnnotation(marker, storageKey) {
-      annotatedImages.set(marker, storageKey);
-    },
     getSavedCount: () => savedMarkers.size + deletionAncestors.size,
     findLostDeletions: (storedRowIds, survivingMarkers) =>
       [...deletionAncestors]
@@ -106,15 +100,9 @@ export function createEditOracle(): EditOracle {
         )
         .map(([recordId]) => formatDeletionMarker(recordId)),
     findLostMarkers: (survivingMarkers) =>
-      [...savedMarkers].filter((marker) => {
-        const storageKey = annotatedImages.get(marker) ?? "";
-        const isImageDeleted =
-          releasedMarkers.has(storageKey) && !survivingMarkers.has(storageKey);
-        return (
-          !survivingMarkers.has(marker) &&
-          !releasedMarkers.has(marker) &&
-          !isImageDeleted
-        );
-      }),
+      [...savedMarkers].filter(
+        (marker) =>
+          !survivingMarkers.has(marker) && !releasedMarkers.has(marker),
+      ),
   };
 }

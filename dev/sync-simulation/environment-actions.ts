@@ -1,7 +1,10 @@
+import assert from "node:assert/strict";
+
 import { buildRecordSet } from "../../src/core/records/cached-rows";
 import type { Fault } from "../fake-server/transport/faults";
 import { findMarkers } from "./edit-oracle";
 import { fetchServerRows } from "./server-rows";
+import { registerUser } from "./simulated-accounts";
 import { pickItem, type StepContext } from "./step-context";
 
 const MAX_STEP_OPERATION_COUNT = 16;
@@ -37,6 +40,41 @@ export function goOffline({ device }: StepContext): void {
 
 export function goOnline({ device }: StepContext): void {
   device.services.networkStatus.setOnline(true);
+}
+
+export function fillDisk({ device }: StepContext): void {
+  device.setDiskFull(true);
+}
+
+export function freeDisk({ device }: StepContext): void {
+  device.setDiskFull(false);
+}
+
+/** Interrupts the device's work with another user, who must see and send nothing. */
+export async function signInOtherUser({
+  account,
+  device,
+  choice,
+}: StepContext): Promise<void> {
+  const otherAccount = {
+    ...account,
+    ...(await registerUser(account.transport)),
+  };
+  await device.runAsUser(
+    otherAccount.credentials,
+    choice,
+    async ({ records, queue }) => {
+      const { writes, uploads } = queue.store.getState();
+      const items = [
+        ...records.indexStore.getState(),
+        ...records.reviewStore.getState(),
+        ...writes,
+        ...uploads,
+        ...(await fetchServerRows(otherAccount)),
+      ];
+      assert.equal(items.length, 0, "records reached another user");
+    },
+  );
 }
 
 export function injectFault({ device, choice }: StepContext): void {

@@ -20,8 +20,7 @@ const MAX_SYNC_ROUND_COUNT = 10;
 export async function syncAllDevices({ devices }: Simulation): Promise<void> {
   for (const device of devices) {
     device.scheduleRestart(Infinity);
-    device.services.apiTransport.setFault(null);
-    device.services.networkStatus.setOnline(true);
+    device.clearFaults();
   }
   for (let round = 0; round < MAX_SYNC_ROUND_COUNT; round += 1) {
     const cursors = new Set<string | null>();

@@ -1,10 +1,12 @@
 import fc from "fast-check";
 
+import * as editActions from "./edit-actions";
 import * as environmentActions from "./environment-actions";
 import type { StepAction } from "./step-context";
 import * as userActions from "./user-actions";
 
 export const STEP_ACTIONS = {
+  ...editActions,
   ...userActions,
   ...environmentActions,
 } satisfies Record<string, StepAction>;
@@ -20,12 +22,14 @@ export type Step = readonly [
 ];
 
 const ACTION_WEIGHTS: readonly (readonly [ActionName, number])[] = [
-  ["editField", 28],
+  ["editField", 22],
   ["runSomeOperations", 22],
   ["syncNow", 14],
+  ["saveOpenForm", 10],
   ["resolveReviewItem", 6],
   ["injectFault", 5],
   ["goOnline", 5],
+  ["freeDisk", 5],
   ["createSession", 4],
   ["importImage", 4],
   ["deleteRecord", 4],
@@ -38,6 +42,8 @@ const ACTION_WEIGHTS: readonly (readonly [ActionName, number])[] = [
   ["showImages", 2],
   ["takeBackup", 2],
   ["restoreBackup", 1],
+  ["fillDisk", 1],
+  ["signInOtherUser", 1],
   ["createPatient", 1],
   ["createListItem", 1],
 ];

@@ -6,7 +6,7 @@ import type { RuntimeServices } from "../../src/core/user-runtime";
  * Holds back the storage, file and network calls of one app process, so that a
  * history chooses their order. Dropping the scheduler kills the process.
  */
-export interface OperationScheduler {
+interface OperationScheduler {
   readonly services: RuntimeServices;
   /** Runs one waiting call, selected by `choice`. Resolves false when none is waiting. */
   runOperation(choice: number): Promise<boolean>;

@@ -23,7 +23,7 @@ const MARKER_FIELDS: Readonly<Record<EditableCollection, readonly string[]>> = {
   profiles: ["name"],
 };
 
-interface EditableField {
+export interface EditableField {
   readonly target: RecordTarget<EditableCollection>;
   readonly field: string;
 }

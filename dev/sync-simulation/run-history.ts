@@ -16,7 +16,7 @@ import {
 import { createSimulatedDevice } from "./simulated-device";
 import type { SimulatedAccount } from "./simulated-accounts";
 
-export interface HistoryStatistics {
+interface HistoryStatistics {
   stepCount: number;
   savedEditCount: number;
   restartCount: number;
@@ -31,7 +31,12 @@ export async function runHistory(
   const devices = Array.from({ length: DEVICE_COUNT }, () =>
     createSimulatedDevice(account),
   );
-  const simulation = { account, devices, oracle: createEditOracle() };
+  const simulation = {
+    account,
+    devices,
+    oracle: createEditOracle(),
+    openForms: new Map(),
+  };
   try {
     for (const [deviceIndex, action, choice = 0] of steps) {
       const device = devices[deviceIndex];

@@ -11,11 +11,14 @@ import { createNodeTransport } from "../runner/node-transport";
 /** Small, so that a pull is often interrupted between a child and its parent. */
 const FAKE_PAGE_SIZE = 3;
 
-/** An empty account on the server under test. */
-export interface SimulatedAccount {
-  readonly transport: ApiTransport;
+interface SimulatedUser {
   readonly credentials: LoginRequest;
   readonly token: string;
+}
+
+/** An empty account on the server under test. */
+export interface SimulatedAccount extends SimulatedUser {
+  readonly transport: ApiTransport;
   readonly clock: Clock;
   /** Null when the server cannot be restored within a history. */
   readonly backups: {
@@ -45,10 +48,9 @@ export function createFakeServerAccount(): SimulatedAccount {
   };
 }
 
-export async function createRealServerAccount(
-  baseUrl: string,
-): Promise<SimulatedAccount> {
-  const transport = createNodeTransport(baseUrl);
+export async function registerUser(
+  transport: ApiTransport,
+): Promise<SimulatedUser> {
   const credentials = {
     email: `${randomUUID()}@example.com`,
     password: randomUUID(),
@@ -57,10 +59,16 @@ export async function createRealServerAccount(
     "/auth/register",
     credentials,
   );
+  return { credentials, token: zAuthResponse.parse(response.data).token };
+}
+
+export async function createRealServerAccount(
+  baseUrl: string,
+): Promise<SimulatedAccount> {
+  const transport = createNodeTransport(baseUrl);
   return {
+    ...(await registerUser(transport)),
     transport,
-    credentials,
-    token: zAuthResponse.parse(response.data).token,
     clock: { getCurrentTime: () => new Date() },
     backups: null,
   };

@@ -1,5 +1,6 @@
 import type { InternalAxiosRequestConfig } from "axios";
 
+import type { LoginRequest } from "../../src/core/api/generated/types.gen";
 import { createAppRuntime } from "../../src/core/app-runtime";
 import type { ApiTransport } from "../../src/core/services/network-services";
 import type { UserRuntime } from "../../src/core/user-runtime";
@@ -19,11 +20,20 @@ export interface SimulatedDevice {
   runUntilIdle(): Promise<void>;
   /** Waits for the launch, and signs in if needed. */
   openApp(): Promise<UserRuntime>;
+  /** Signs in with `otherCredentials`, syncs, calls `check` and signs out. `choice` orders the operations. */
+  runAsUser(
+    otherCredentials: LoginRequest,
+    choice: number,
+    check: (app: UserRuntime) => Promise<void>,
+  ): Promise<void>;
   /** Kills the process, whatever it is doing, and launches it again. */
   restart(): void;
   /** Restarts in place of the `writeNumber`-th durable write from now. */
   scheduleRestart(writeNumber: number): void;
   setClockError(errorMs: number): void;
+  setDiskFull(isFull: boolean): void;
+  /** Restores the connection and the disk. */
+  clearFaults(): void;
   /** Delivers a late copy of an earlier request to the server. */
   replayRequest(choice: number): Promise<void>;
   stop(): void;
@@ -83,6 +93,17 @@ export function createSimulatedDevice({
     );
   }
 
+  function setDiskFull(isFull: boolean): void {
+    services.keyValueStorage.setWritesFailing(isFull);
+    services.fileStorage.setDiskFull(isFull);
+  }
+
+  function clearFaults(): void {
+    setDiskFull(false);
+    services.apiTransport.setFault(null);
+    services.networkStatus.setOnline(true);
+  }
+
   function isReady(): boolean {
     return runtime.getUserRuntime()?.loadStore.getState().status === "ready";
   }
@@ -91,8 +112,7 @@ export function createSimulatedDevice({
     const initialRestartCount = restartCount;
     await runUntil(isReady);
     if (runtime.authStore.getState().status === "signed-out") {
-      services.networkStatus.setOnline(true);
-      services.apiTransport.setFault(null);
+      clearFaults();
       void runtime.authActions.signIn(credentials);
       await runUntil(isReady);
     }
@@ -110,6 +130,19 @@ export function createSimulatedDevice({
     runUntil,
     runUntilIdle: () => runUntil(() => false),
     openApp,
+    async runAsUser(otherCredentials, choice, check) {
+      await openApp();
+      writesUntilRestart = Infinity;
+      clearFaults();
+      void runtime.authActions.requireSignIn();
+      void runtime.authActions.signIn(otherCredentials);
+      await runUntil(() => false, choice);
+      await check(await openApp());
+      void runtime.authActions.signOut();
+      await runUntil(() => false);
+    },
+    setDiskFull,
+    clearFaults,
     restart,
     scheduleRestart(writeNumber) {
       writesUntilRestart = writeNumber;

@@ -1,8 +1,5 @@
-import { pickFields } from "../../src/core/records/fields";
 import { createRecordId } from "../../src/core/records/record-ids";
-import { findRow, type RecordSet } from "../../src/core/records/record-set";
 import { ACCOUNT_SCOPE } from "../../src/core/records/record-types";
-import { buildUpdate } from "../../src/core/records/record-writes";
 import type { SaveResult } from "../../src/core/storage/persisted-store";
 import type { UserRuntime } from "../../src/core/user-runtime";
 import {
@@ -14,27 +11,11 @@ import {
 import {
   listAncestorIds,
   listDeletableTargets,
-  listEditableFields,
   listRows,
 } from "./record-targets";
-import { pickItem, type StepContext } from "./step-context";
+import { openPatient, pickItem, type StepContext } from "./step-context";
 
 const DATE = "2027-01-09";
-/** Exceeds the 60 characters of an occupation, a joint label or a name. */
-const OVERLONG_SUFFIX = "x".repeat(60);
-
-async function openPatient({
-  device,
-  choice,
-}: StepContext): Promise<{ app: UserRuntime; view: RecordSet }> {
-  const { records } = await device.openApp();
-  const patientIds = records.indexStore.getState().map(({ id }) => id);
-  const scope = pickItem(patientIds.sort(), choice) ?? ACCOUNT_SCOPE;
-  void records.loadScopes([scope]);
-  await device.runUntil(() => records.getCachedRows(scope) !== undefined);
-  const app = await device.openApp();
-  return { app, view: app.records.getView(scope) };
-}
 
 export async function createPatient({
   device,
@@ -93,32 +74,6 @@ export async function createSession(context: StepContext): Promise<void> {
     notes,
     app.recordActions.createRecord("sessions", session),
   );
-}
-
-export async function editField(
-  context: StepContext,
-  suffix = "",
-): Promise<void> {
-  const { oracle, choice } = context;
-  const { app, view } = await openPatient(context);
-  const editableField = pickItem(listEditableFields(app, view), choice >> 4);
-  if (editableField === undefined) return;
-  const { target, field } = editableField;
-  const editNumber = oracle.createEditNumber();
-  const marker = formatMarker(editNumber);
-  const write = buildUpdate(target, {
-    [field]: field === "plumbLineX" ? editNumber : marker + suffix,
-  });
-
-  const row = findRow(app.records.getView(write.key.scope), write.key);
-  if (typeof row?.storageKey === "string")
-    oracle.linkAnnotation(marker, row.storageKey);
-  oracle.releaseMarkers(findMarkers(pickFields(row ?? {}, [field])));
-  oracle.expectMarker(marker, app.recordActions.saveRecords([write]));
-}
-
-export function enterOverlongText(context: StepContext): Promise<void> {
-  return editField(context, OVERLONG_SUFFIX);
 }
 
 export async function importImage(context: StepContext): Promise<void> {
