@@ -1,8 +1,8 @@
 import { screen, within } from "@testing-library/react-native";
 
+import { getButton } from "../../../dev/testing/queries";
 import { renderSignedInApp } from "../../../dev/testing/render-app";
 import {
-  getButton,
   pressButtons,
   renderWithPatient,
 } from "../../features/images/__tests__/render-images";

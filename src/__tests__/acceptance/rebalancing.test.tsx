@@ -1,3 +1,4 @@
+import { getButton } from "../../../dev/testing/queries";
 import { renderSignedInApp } from "../../../dev/testing/render-app";
 import { buildCycleRows } from "../../features/rebalancing/__tests__/build-cycle-rows";
 import {
@@ -6,7 +7,6 @@ import {
 } from "../../features/rebalancing/__tests__/posture-lists";
 import {
   getAngleInput,
-  getButton,
   getGroup,
   getPainScore,
   getPosture,

@@ -8,12 +8,12 @@ import {
   buildSession,
 } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
 import type { SignedInOptions } from "../../../../dev/testing/signed-in-environment";
-import { getButton } from "../../patients/__tests__/open-patient";
 
 const patient = buildPatient();
 const cycle = buildCycle({

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import { openScreen } from "../../../../dev/testing/render-app";
 import type { TestUser } from "../../../../dev/testing/test-user";
 import {
-  getButton,
   patientId,
   pressButtons,
   queryThumbnails,

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import { openScreen } from "../../../../dev/testing/render-app";
 import {
   buildDatedImage,
   buildSessionImage,
   cycle,
-  getButton,
   patient,
   patientId,
   pressButtons,

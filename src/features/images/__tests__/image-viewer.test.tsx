@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import { openScreen } from "../../../../dev/testing/render-app";
 import {
   buildDatedImage,
   buildSessionImage,
-  getButton,
   getRadio,
   patientId,
   pressButtons,

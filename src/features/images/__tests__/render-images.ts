@@ -6,6 +6,7 @@ import {
   buildPatient,
   buildSession,
 } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
@@ -54,10 +55,6 @@ export async function renderSession(options?: SignedInOptions) {
   const app = await renderWithPatient(options);
   await openScreen("Session", { patientId, sessionId: session.id });
   return app;
-}
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
 }
 
 export function getRadio(groupName: string, name: string | RegExp) {

@@ -6,10 +6,10 @@ import {
   buildPatient,
 } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import { openScreen } from "../../../../dev/testing/render-app";
 import {
   buildBodyAreas,
-  getButton,
   getListedNames,
   performAccessibilityAction,
   renderBodyAreas,

@@ -2,9 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildListItem } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   buildBodyAreas,
-  getButton,
   getListedNames,
   performAccessibilityAction,
   renderBodyAreas,

@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildPatient } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
-import { getButton, submitName } from "./render-lists";
+import { submitName } from "./render-lists";
 
 async function renderEmptyPicker() {
   const patient = buildPatient();

@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { buildListItem } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
@@ -19,10 +20,6 @@ export async function renderBodyAreas(rows: SignedInOptions["rows"] = {}) {
   const app = await renderSignedInApp({ rows });
   await openScreen("Lists", { kind: "bodyArea" });
   return app;
-}
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
 }
 
 export function getListedNames() {

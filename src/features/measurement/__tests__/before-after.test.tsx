@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton } from "../../../../dev/testing/queries";
 import { openScreen } from "../../../../dev/testing/render-app";
 import {
   buildDatedImage,
-  getButton,
   getRadio,
   patientId,
   pressButtons,

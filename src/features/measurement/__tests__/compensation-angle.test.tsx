@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildRebalancingRecord } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   buildSessionImage,
-  getButton,
   patientId,
   pressButtons,
   session,

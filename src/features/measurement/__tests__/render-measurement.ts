@@ -2,12 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import { openScreen } from "../../../../dev/testing/render-app";
 import type { SignedInOptions } from "../../../../dev/testing/signed-in-environment";
 import type { ImagePoint } from "../../../core/records/record-types";
 import {
   buildSessionImage,
-  getButton,
   patientId,
   renderWithPatient,
 } from "../../images/__tests__/render-images";

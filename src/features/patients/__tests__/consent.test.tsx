@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildPatient } from "../../../../dev/fakes/row-factories";
-import { getButton, openPatientCard } from "./open-patient";
+import { getButton } from "../../../../dev/testing/queries";
+import { openPatientCard } from "./open-patient";
 
 const GIVEN = { givenOn: "2025-03-03", withdrawnOn: null };
 const WITHDRAWN = { givenOn: "2025-03-03", withdrawnOn: "2026-05-05" };

@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildPatient } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
-import { getButton, openPatientCard } from "./open-patient";
+import { getButton } from "../../../../dev/testing/queries";
+import { openPatientCard } from "./open-patient";
 
 test("the detail shows an edit after Save", async () => {
   const { user } = await openPatientCard();

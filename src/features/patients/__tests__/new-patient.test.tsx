@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildPatient } from "../../../../dev/fakes/row-factories";
 import { advanceTime } from "../../../../dev/testing/advance-time";
-import { getButton, startNewCard } from "./open-patient";
+import { getButton } from "../../../../dev/testing/queries";
+import { startNewCard } from "./open-patient";
 
 test("every field of the card reaches the server", async () => {
   const { user, account, waitUntilSynced } = await startNewCard();

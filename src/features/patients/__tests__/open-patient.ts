@@ -1,15 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildPatient } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
 import type { SignedInOptions } from "../../../../dev/testing/signed-in-environment";
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
-}
 
 export async function openPatientDetail(patient = buildPatient()) {
   const app = await renderSignedInApp({ rows: { patients: [patient] } });

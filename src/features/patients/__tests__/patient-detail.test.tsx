@@ -3,8 +3,9 @@ import { Linking } from "react-native";
 
 import { buildPatient } from "../../../../dev/fakes/row-factories";
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
+import { getButton } from "../../../../dev/testing/queries";
 import { renderSignedInApp } from "../../../../dev/testing/render-app";
-import { getButton, openPatientDetail } from "./open-patient";
+import { openPatientDetail } from "./open-patient";
 
 test("the header shows age, birth date, sex and occupation", async () => {
   await openPatientDetail(

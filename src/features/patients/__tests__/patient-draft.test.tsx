@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { getButton, openPatientCard, startNewCard } from "./open-patient";
+import { getButton } from "../../../../dev/testing/queries";
+import { openPatientCard, startNewCard } from "./open-patient";
 
 async function killAppBehindCamera({
   user,

@@ -1,11 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  getAngleInput,
-  getButton,
-  getTab,
-  renderRebalancing,
-} from "./render-rebalancing";
+import { getButton } from "../../../../dev/testing/queries";
+import { getAngleInput, getTab, renderRebalancing } from "./render-rebalancing";
 
 function getChip(name: string) {
   return screen.getByRole("radio", { name });

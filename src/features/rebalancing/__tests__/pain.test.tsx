@@ -1,11 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { applyExternalChange } from "../../../../dev/testing/advance-time";
-import {
-  getButton,
-  getPainScore,
-  renderRebalancing,
-} from "./render-rebalancing";
+import { getButton } from "../../../../dev/testing/queries";
+import { getPainScore, renderRebalancing } from "./render-rebalancing";
 
 function emitSliderEvent(eventName: string, score: number) {
   return applyExternalChange(() =>

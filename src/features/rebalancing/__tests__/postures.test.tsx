@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton } from "../../../../dev/testing/queries";
 import * as textModule from "../../../components/text";
 import { buildEntry, buildPostureLists } from "./posture-lists";
-import { getButton, getPosture, renderRebalancing } from "./render-rebalancing";
+import { getPosture, renderRebalancing } from "./render-rebalancing";
 
 const HEAD = buildEntry("Forward head");
 const PELVIS = buildEntry("Tilted pelvis");

@@ -41,10 +41,6 @@ export function getTab(name: string) {
   return screen.getByRole("tab", { name });
 }
 
-export function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
-}
-
 export function getPainScore(score: number) {
   return screen.getByRole("radio", { name: `Pain ${score} of 10` });
 }

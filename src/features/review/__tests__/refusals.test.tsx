@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildCycle, buildPatient } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
@@ -11,10 +12,6 @@ const patient = buildPatient({ notes: "Prefers mornings" });
 const cycle = buildCycle({ patientId: patient.id });
 const rows = { patients: [patient], cycles: [cycle] };
 const target = { collection: "patients", id: patient.id } as const;
-
-function getButton(name: string) {
-  return screen.getByRole("button", { name });
-}
 
 describe("an edit that the server refuses", () => {
   async function renderRefusedEdit() {

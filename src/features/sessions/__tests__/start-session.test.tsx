@@ -5,11 +5,11 @@ import {
   buildPatient,
   buildSession,
 } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
-import { getButton } from "../../patients/__tests__/open-patient";
 
 const patient = buildPatient();
 const patientId = patient.id;
