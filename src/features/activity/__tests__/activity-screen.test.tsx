@@ -6,12 +6,12 @@ import {
   buildRebalancingRecord,
   buildSession,
 } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import { renderSignedInApp } from "../../../../dev/testing/render-app";
-import { getButton } from "../../patients/__tests__/open-patient";
 
 /** Opens the tab for one patient whose only session, on `date`, has Pre but no Post. */
 async function openActivity(date: string) {
-  const patient = buildPatient();
+  const patient = buildPatient({ birthDate: "1982-06-12" });
   const patientId = patient.id;
   const cycle = buildCycle({ patientId });
   const session = buildSession({
@@ -71,7 +71,13 @@ test("starting a session moves the patient to today's sessions", async () => {
   await user.goBack();
   await user.goBack();
 
-  expect(getButton(/Giulia Marchetti/)).toHaveTextContent(/Today.*No tests/);
+  expect(getButton(/Giulia Marchetti/)).toHaveTextContent(/No tests/);
+});
+
+test("a row of today's sessions shows the birth date instead of the session's date", async () => {
+  await openActivity("2027-01-09");
+
+  expect(getButton(/Born 12 Jun 1982/)).not.toHaveTextContent(/Today/);
 });
 
 test("a patient's records are read only when their row is opened", async () => {

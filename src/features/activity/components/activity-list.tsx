@@ -25,7 +25,7 @@ function renderRow(row: ActivityRow, today: string): ReactElement {
   return (
     <ListCardItem index={row.index} itemCount={row.entryCount}>
       {row.type === "session" ? (
-        <SessionActivityRow entry={row} today={today} />
+        <SessionActivityRow entry={row} section={row.section} today={today} />
       ) : (
         <AbsenceRow entry={row} today={today} />
       )}

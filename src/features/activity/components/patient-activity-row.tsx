@@ -1,6 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Icon } from "../../../components/icon";
 import { rowStyles } from "../../../components/row-styles";
@@ -29,7 +29,7 @@ export function PatientActivityRow({
   return (
     <Touchable onPress={onPress} style={[rowStyles.row, styles.row]}>
       <PatientIdentity patient={patient} subtitle={subtitle}>
-        {isNarrow && <View style={styles.stackedBadge}>{badge}</View>}
+        {isNarrow && badge}
       </PatientIdentity>
       {!isNarrow && badge}
       <Icon icon={ChevronRight} />
@@ -39,5 +39,4 @@ export function PatientActivityRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md },
-  stackedBadge: { maxWidth: "100%", marginTop: spacing.xs },
 });

@@ -1,7 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { rowStyles } from "../../../components/row-styles";
 import { RowText } from "../../../components/row-text";
+import { Text } from "../../../components/text";
 import type { PatientIndexEntry } from "../../../core/records/patient-index";
+import { spacing } from "../../../theme/tokens";
 import { PatientAvatar } from "../../images/components/patient-avatar";
 import { formatFullName } from "../domain/patient-name";
 
@@ -24,10 +28,18 @@ export function PatientIdentity({
       <RowText
         title={formatFullName(patient)}
         maxTitleLineCount={MAX_NAME_LINE_COUNT}
-        subtitle={subtitle}
       >
-        {children}
+        <View style={styles.details}>
+          <Text variant="caption" color="textSecondary" style={rowStyles.text}>
+            {subtitle}
+          </Text>
+          {children}
+        </View>
       </RowText>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { alignSelf: "stretch", alignItems: "flex-start", gap: spacing.xs },
+});
