@@ -6,12 +6,12 @@ import {
   buildPatient,
   buildSession,
 } from "../../../../dev/fakes/row-factories";
+import { getButton } from "../../../../dev/testing/queries";
 import {
   openScreen,
   renderSignedInApp,
 } from "../../../../dev/testing/render-app";
 import type { SignedInOptions } from "../../../../dev/testing/signed-in-environment";
-import { getButton } from "../../patients/__tests__/open-patient";
 
 const patient = buildPatient();
 const lumbar = buildListItem({ name: "Lumbar", order: 0 });
@@ -19,6 +19,7 @@ const pelvis = buildListItem({ name: "Pelvis", order: 1 });
 const archivedArea = buildListItem({ name: "Jaw", order: 2, archived: true });
 const cycle = buildCycle({
   patientId: patient.id,
+  startDate: "2026-12-01",
   bodyAreaIds: [archivedArea.id],
 });
 
@@ -115,7 +116,11 @@ test("Start session without an open cycle leads through the form into today's se
 
 describe("an existing cycle", () => {
   async function openExistingCycle() {
-    const session = buildSession({ patientId: patient.id, cycleId: cycle.id });
+    const session = buildSession({
+      patientId: patient.id,
+      cycleId: cycle.id,
+      date: "2026-12-05",
+    });
     const app = await openPatient({ cycles: [cycle], sessions: [session] });
     await app.user.press(getButton(/Jaw/));
     await app.user.press(getButton("Edit"));
@@ -126,6 +131,16 @@ describe("an existing cycle", () => {
     await openExistingCycle();
 
     expect(screen.getByRole("checkbox", { name: "Jaw" })).toBeChecked();
+  });
+
+  test("its start date cannot follow its first session", async () => {
+    const { user } = await openExistingCycle();
+
+    await user.press(getButton("Start date"));
+    await user.paste(screen.getByLabelText("Picked date"), "2026-12-20");
+    await user.press(getButton("Confirm date"));
+
+    expect(getButton("Start date")).toHaveTextContent("5 Dec 2026");
   });
 
   test("it can be closed", async () => {

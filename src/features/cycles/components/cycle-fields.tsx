@@ -52,12 +52,14 @@ function BodyAreasField({
 }
 
 interface CycleFieldsProps extends BodyAreasFieldProps {
+  readonly maximumStartDate: string | undefined;
   readonly hasStatusField: boolean;
 }
 
 export function CycleFields({
   form,
   savedBodyAreaIds,
+  maximumStartDate,
   hasStatusField,
 }: CycleFieldsProps): ReactNode {
   const { t } = useTranslation("cycles");
@@ -71,6 +73,7 @@ export function CycleFields({
       <DateField
         label={t("form.startDate")}
         value={startDate}
+        maximumDate={maximumStartDate}
         onChange={onChangeStartDate}
       />
       <BodyAreasField form={form} savedBodyAreaIds={savedBodyAreaIds} />

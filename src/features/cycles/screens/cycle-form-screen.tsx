@@ -16,6 +16,7 @@ import { DeletedRecordScreen } from "../../patients/components/deleted-record-sc
 import { PatientFallbackScreen } from "../../patients/components/patient-records-gate";
 import { formatFullName } from "../../patients/domain/patient-name";
 import { useLoadedRecords } from "../../patients/hooks/use-loaded-records";
+import { getCycleSessions } from "../../sessions/domain/session-order";
 import { useStartSession } from "../../sessions/hooks/use-start-session";
 import { CycleFields } from "../components/cycle-fields";
 import { DeleteCycleRow } from "../components/delete-cycle-row";
@@ -49,6 +50,7 @@ function CycleForm({
     buildCycleFormValues(loadedCycle, useToday()),
   );
   const { discardSheet, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const [firstSession] = getCycleSessions(records.sessions, id);
 
   async function saveCycle(values: CycleFormValues): Promise<void> {
     const result = loadedCycle
@@ -86,6 +88,7 @@ function CycleForm({
       <CycleFields
         form={form}
         savedBodyAreaIds={loadedCycle?.bodyAreaIds ?? []}
+        maximumStartDate={firstSession?.date}
         hasStatusField={!startsSession}
       />
       {loadedCycle && (

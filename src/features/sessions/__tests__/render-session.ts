@@ -51,6 +51,10 @@ export async function renderSession({
     pressButton: (name) => app.user.press(screen.getByRole("button", { name })),
     pressCheckbox: (name) =>
       app.user.press(screen.getByRole("checkbox", { name })),
+    async getSyncedCycle() {
+      await app.waitUntilSynced();
+      return app.account.getRows().cycles[0];
+    },
     async getSyncedSession() {
       await app.waitUntilSynced();
       return app.account.getRows().sessions.find(({ id }) => id === session.id);

@@ -51,6 +51,34 @@ test("Undo restores the session's date", async () => {
   expect(await getSyncedSession()).toMatchObject({ date: "2027-01-09" });
 });
 
+test("a date within the cycle keeps the cycle's start date", async () => {
+  const { pressButton, getSyncedCycle } = await renderSession();
+
+  await changeDate(pressButton, "2026-12-30");
+
+  expect(await getSyncedCycle()).toMatchObject({ startDate: "2026-12-01" });
+});
+
+test("a date before the cycle moves the cycle's start date", async () => {
+  const { pressButton, getSyncedCycle } = await renderSession();
+
+  await changeDate(pressButton, "2026-11-20");
+
+  expect(
+    screen.getByText("Session and cycle start moved to 20 Nov 2026."),
+  ).toBeOnTheScreen();
+  expect(await getSyncedCycle()).toMatchObject({ startDate: "2026-11-20" });
+});
+
+test("Undo restores the cycle's start date", async () => {
+  const { pressButton, getSyncedCycle } = await renderSession();
+  await changeDate(pressButton, "2026-11-20");
+
+  await pressButton("Undo");
+
+  expect(await getSyncedCycle()).toMatchObject({ startDate: "2026-12-01" });
+});
+
 test("the deletion sheet names the session's number and date", async () => {
   const { pressButton } = await renderSession({
     earlierSessions: [{ date: "2027-01-02" }],

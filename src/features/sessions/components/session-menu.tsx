@@ -8,16 +8,19 @@ import { ActionSheet } from "../../../components/action-sheet";
 import { ConfirmationSheet } from "../../../components/confirmation-sheet";
 import { useShowToast } from "../../../components/toast-provider";
 import { useRecordActions } from "../../../core/records/record-hooks";
-import type { Session } from "../../../core/records/record-types";
 import { useServices } from "../../../core/services/services-context";
 import { useFormatter } from "../../../i18n/use-formatter";
 import { useToday } from "../../../i18n/use-today";
-import { getSessionTarget } from "../domain/session-records";
+import {
+  getSessionTarget,
+  type SessionRecords,
+} from "../domain/session-records";
+import { useChangeSessionDate } from "../hooks/use-change-session-date";
 
 export type MenuStep = "closed" | "actions" | "date" | "deletion";
 
 interface SessionMenuProps {
-  readonly session: Session;
+  readonly records: SessionRecords;
   readonly sessionNumber: number;
   readonly step: MenuStep;
   readonly onStepChange: (step: MenuStep) => void;
@@ -25,7 +28,7 @@ interface SessionMenuProps {
 
 /** The sheets behind the session's "More actions" button. */
 export function SessionMenu({
-  session,
+  records,
   sessionNumber,
   step,
   onStepChange,
@@ -34,30 +37,26 @@ export function SessionMenu({
   const navigation = useNavigation();
   const { DatePicker } = useServices();
   const { formatDate } = useFormatter();
-  const { updateRecord, deleteRecord } = useRecordActions();
+  const { deleteRecord } = useRecordActions();
   const showToast = useShowToast();
   const today = useToday();
-  const target = getSessionTarget(session);
+  const changeSessionDate = useChangeSessionDate(records);
+  const { session } = records;
 
   function closeMenu(): void {
     onStepChange("closed");
   }
 
-  function changeDate(date: string): void {
+  function confirmDate(date: string): void {
     closeMenu();
-    if (date === session.date) return;
-    void updateRecord(target, { date });
-    showToast({
-      message: t("menu.dateChanged", { date: formatDate(date) }),
-      onUndo: () => updateRecord(target, { date: session.date }),
-    });
+    changeSessionDate(date);
   }
 
   async function deleteSession(): Promise<void> {
     closeMenu();
     // Leaving first keeps the screen from showing its "deleted elsewhere" state.
     navigation.goBack();
-    const result = await deleteRecord(target);
+    const result = await deleteRecord(getSessionTarget(session));
     if (result === "saved") showToast({ message: t("menu.deleted") });
   }
 
@@ -91,7 +90,7 @@ export function SessionMenu({
           value={session.date}
           // A device in another time zone can date a session after this device's today.
           maximumDate={session.date > today ? session.date : today}
-          onConfirm={changeDate}
+          onConfirm={confirmDate}
           onCancel={closeMenu}
         />
       );

@@ -46,7 +46,7 @@ function SessionOverview({ records }: SessionOverviewProps): ReactNode {
         <ImageSection records={records} sessionId={session.id} />
       </AssessmentScreen>
       <SessionMenu
-        session={session}
+        records={records}
         sessionNumber={sessionNumber}
         step={menuStep}
         onStepChange={setMenuStep}

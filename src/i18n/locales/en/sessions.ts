@@ -14,6 +14,7 @@ export const sessions = {
     changeDate: "Change date",
     datePickerTitle: "Session date",
     dateChanged: "Session moved to {{date}}.",
+    cycleStartChanged: "Session and cycle start moved to {{date}}.",
     delete: "Delete session",
     deleteTitle: "Delete session {{number, number}} ({{date}})?",
     deleteMessage:

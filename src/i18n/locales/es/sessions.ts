@@ -14,6 +14,7 @@ export const sessions = {
     changeDate: "Cambiar fecha",
     datePickerTitle: "Fecha de la sesión",
     dateChanged: "Sesión movida al {{date}}.",
+    cycleStartChanged: "Sesión e inicio del ciclo movidos al {{date}}.",
     delete: "Eliminar sesión",
     deleteTitle: "¿Eliminar la sesión {{number, number}} del {{date}}?",
     deleteMessage:

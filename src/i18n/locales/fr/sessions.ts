@@ -14,6 +14,7 @@ export const sessions = {
     changeDate: "Changer la date",
     datePickerTitle: "Date de la séance",
     dateChanged: "Séance déplacée au {{date}}.",
+    cycleStartChanged: "Séance et début du cycle déplacés au {{date}}.",
     delete: "Supprimer la séance",
     deleteTitle: "Supprimer la séance {{number, number}} du {{date}}\u00a0?",
     deleteMessage:

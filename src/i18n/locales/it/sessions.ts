@@ -14,6 +14,7 @@ export const sessions = {
     changeDate: "Cambia data",
     datePickerTitle: "Data della seduta",
     dateChanged: "Seduta spostata al {{date}}.",
+    cycleStartChanged: "Seduta e inizio del ciclo spostati al {{date}}.",
     delete: "Elimina seduta",
     deleteTitle: "Eliminare la seduta {{number, number}} del {{date}}?",
     deleteMessage:

@@ -14,6 +14,7 @@ export const sessions = {
     changeDate: "Alterar data",
     datePickerTitle: "Data da sessão",
     dateChanged: "Sessão movida para {{date}}.",
+    cycleStartChanged: "Sessão e início do ciclo movidos para {{date}}.",
     delete: "Excluir sessão",
     deleteTitle: "Excluir a sessão {{number, number}} de {{date}}?",
     deleteMessage:
