@@ -102,7 +102,7 @@ export async function showImages(context: StepContext): Promise<void> {
     void app.imageActions.loadImageUri(image, "thumbnail");
 }
 
-/** Releases the rows that the user saw disappear, and their review items. */
+/** Releases the rows that the user saw disappear, with their pending uploads and review items. */
 function observeDeletion(
   app: UserRuntime,
   oracle: EditOracle,
@@ -110,6 +110,7 @@ function observeDeletion(
   deleteRow: () => Promise<SaveResult>,
 ): Promise<SaveResult> {
   const rows = listRows(app.records.getView(patientId));
+  const { uploads } = app.queue.store.getState();
   const reviewItems = app.records.reviewStore.getState();
   const save = deleteRow();
   const remainingRows = listRows(app.records.getView(patientId));
@@ -117,8 +118,10 @@ function observeDeletion(
     ({ id }) => !remainingRows.some((other) => other.id === id),
   )) {
     const items = reviewItems.filter((item) => item.recordId === row.id);
+    const upload = uploads.find((entry) => entry.recordId === row.id);
     oracle.releaseMarkers([
       ...findMarkers(row),
+      ...findMarkers(upload?.row ?? {}),
       ...items.flatMap(findReviewMarkers),
     ]);
   }

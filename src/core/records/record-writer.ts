@@ -1,10 +1,11 @@
-import type { EntryHeader, PutEntry, QueueEntry } from "../queue/queue-entry";
+import type { EntryHeader, PutEntry } from "../queue/queue-entry";
 import {
   combineEdits,
   findContinuedRefusal,
   refuseEntry,
   requeueEntry,
 } from "../queue/refusals";
+import { findUpload, mergeEditIntoUpload } from "../queue/upload-edits";
 import type { WriteQueue } from "../queue/write-queue";
 import type { Clock } from "../services/device-services";
 import {
@@ -16,7 +17,7 @@ import {
 } from "./fields";
 import type { PendingSaves } from "./pending-saves";
 import { findRow, getRowIds } from "./record-set";
-import type { FieldValues, PatientImage, RecordKey } from "./record-types";
+import type { PatientImage, RecordKey } from "./record-types";
 import type { RecordViews } from "./record-views";
 import {
   getRecordKey,
@@ -52,31 +53,6 @@ export function createRecordWriter({
       updatedAt: clock.getCurrentTime().toISOString(),
       patientName: records.getPatientName(key.scope),
     };
-  }
-
-  function isAwaitingUpload({ collection, recordId }: RecordKey): boolean {
-    if (collection !== "images") return false;
-    const { uploads, refused } = queue.store.getState();
-    return [...uploads, ...refused].some(
-      (entry) => entry.method === "upload" && entry.recordId === recordId,
-    );
-  }
-
-  function editUpload(put: PutEntry, changes: FieldValues): void {
-    function editEntry<Entry extends QueueEntry>(entry: Entry): Entry {
-      return entry.method === "upload" && entry.recordId === put.recordId
-        ? {
-            ...entry,
-            row: assignFields(entry.row, changes),
-            updatedAt: put.updatedAt,
-          }
-        : entry;
-    }
-    records.updateQueue([put.scope], ({ writes, uploads, refused }) => ({
-      writes,
-      uploads: uploads.map(editEntry),
-      refused: refused.map(editEntry),
-    }));
   }
 
   /** An edit of a record that needs review is its correction. */
@@ -124,8 +100,11 @@ export function createRecordWriter({
       row: assignFields(row, changes),
       baseValues: keepsStoredRow ? {} : pickFields(displayedValues, fields),
     };
-    if (isAwaitingUpload(key)) {
-      editUpload(entry, changes);
+    const upload = findUpload(queue.store.getState(), key.recordId);
+    if (upload) {
+      records.updateQueue([key.scope], (lists) =>
+        mergeEditIntoUpload(lists, entry, upload),
+      );
     } else if (existingRow || edit.createsRow) {
       queuePut(entry);
     } else {

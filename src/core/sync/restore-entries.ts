@@ -5,7 +5,9 @@ import {
   type UploadEntry,
   type WriteEntry,
 } from "../queue/queue-entry";
+import { findUpload, mergeEditIntoUpload } from "../queue/upload-edits";
 import type { CachedRow } from "../records/cached-rows";
+import { assignFields } from "../records/fields";
 import { COLLECTIONS } from "../records/record-set";
 import type { Scope } from "../records/record-types";
 import type { RecordViews } from "../records/record-views";
@@ -50,6 +52,15 @@ function findDeletionRoots(lostRows: readonly LostRow[]): LostRow[] {
   );
 }
 
+function mergeQueuedImageEdits(lists: QueueLists): QueueLists {
+  return lists.writes
+    .filter((entry) => entry.method === "put")
+    .reduce((result, edit) => {
+      const upload = findUpload(result, edit.recordId);
+      return upload ? mergeEditIntoUpload(result, edit, upload) : result;
+    }, lists);
+}
+
 /** Adds entries that repeat `lostRows`. Adding the same rows again changes nothing. */
 export function addRestoreEntries(
   lists: QueueLists,
@@ -75,12 +86,16 @@ export function addRestoreEntries(
       });
       continue;
     }
-    // The displayed image includes its queued edits, which must now wait for the upload.
+    // An image under a queued deletion is not displayed, and is not uploaded again.
     const image = views
       .getView(row.scope)
       .images.find(({ id }) => id === row.id);
     if (image && !uploads.has(row.id)) {
-      uploads.set(row.id, { ...header, method: "upload", row: image });
+      uploads.set(row.id, {
+        ...header,
+        method: "upload",
+        row: assignFields(image, row.content),
+      });
     }
   }
   for (const row of findDeletionRoots(lostRows)) {
@@ -91,11 +106,9 @@ export function addRestoreEntries(
       cursor: restorePointAt,
     });
   }
-  return {
-    writes: sortBySequence(writes.values()).filter(
-      (entry) => !uploads.has(entry.recordId),
-    ),
+  return mergeQueuedImageEdits({
+    writes: sortBySequence(writes.values()),
     uploads: sortBySequence(uploads.values()),
     refused: lists.refused,
-  };
+  });
 }

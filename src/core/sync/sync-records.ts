@@ -1,4 +1,5 @@
 import { parseRestoreNotice } from "../api/error-responses";
+import { requireSaved } from "../storage/persisted-store";
 import { pullNextPages } from "./pull-changes";
 import { pushNextBatch } from "./push-writes";
 import { recoverFromRestore } from "./recover-from-restore";
@@ -16,6 +17,8 @@ export async function syncRecords(context: SyncContext): Promise<void> {
   let pulledPageCount = 0;
   let hasRecovered = false;
 
+  // Repeats a failed write, so that a sent entry does not reappear after a restart.
+  await requireSaved(queue.saveState());
   while (needsPull || hasWrites()) {
     const { lastSentEntryId } = checkpoint.store.getState();
     try {
