@@ -31,12 +31,14 @@ async function loadForm(context: StepContext): Promise<OpenForm | undefined> {
 
 /** Releases only the value that the form showed, which may no longer be the stored one. */
 async function saveForm(
-  { device, oracle }: StepContext,
+  { device, oracle, openForms }: StepContext,
   form: OpenForm | undefined,
   suffix = "",
 ): Promise<void> {
   if (form === undefined) return;
   const { target, field, loadedValues } = form;
+  // A user leaves a form before editing its field on another screen.
+  if (openForms.get(device)?.field === field) openForms.delete(device);
   const { recordActions } = await device.openApp();
   const editNumber = oracle.createEditNumber();
   const marker = formatMarker(editNumber);

@@ -146,12 +146,14 @@ export async function deleteRecord(context: StepContext): Promise<void> {
 export async function resolveReviewItem({
   device,
   oracle,
+  openForms,
   choice,
 }: StepContext): Promise<void> {
   const app = await device.openApp();
   const item = pickItem(app.records.reviewStore.getState(), choice >> 1);
   const isAccepted = choice % 2 === 0;
   if (item === undefined) return;
+  openForms.delete(device);
   if (!isAccepted) {
     oracle.releaseMarkers(findReviewMarkers(item));
     if (item.type === "conflict")

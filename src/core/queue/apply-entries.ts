@@ -15,6 +15,14 @@ import type {
   UploadEntry,
 } from "./queue-entry";
 
+/** Whether `edit` changes a field of `row` that no longer holds its base value. */
+export function replacesUnseenValue(edit: PutEntry, row: Row): boolean {
+  const outdatedFields = findChangedFields(edit.baseValues, row);
+  return (
+    findChangedFields(row, pickFields(edit.row, outdatedFields)).length > 0
+  );
+}
+
 function applyToRow(row: Row, entry: PutEntry | UploadEntry): Row {
   const isRefused = "refusal" in entry;
   if (entry.method === "upload" || entry.cachedServerUpdatedAt !== undefined) {

@@ -32,7 +32,7 @@ export interface PutEntry extends EntryHeader {
 
 export interface DeleteEntry extends EntryHeader {
   readonly method: "delete";
-  /** The sync cursor when the user confirmed the deletion. */
+  /** The cursor up to which the user had seen the records when confirming the deletion. */
   readonly cursor: string | null;
 }
 

@@ -1,4 +1,5 @@
-import { assignFields, findChangedFields, pickFields } from "../records/fields";
+import { assignFields, pickFields } from "../records/fields";
+import { replacesUnseenValue } from "./apply-entries";
 import {
   removeEntries,
   type PutEntry,
@@ -28,14 +29,10 @@ export function mergeEditIntoUpload(
   edit: PutEntry,
   upload: UploadEntry,
 ): QueueLists {
-  const changes = pickFields(edit.row, Object.keys(edit.baseValues));
-  const baseValues = pickFields(
-    edit.baseValues,
-    findChangedFields(upload.row, changes),
-  );
-  if (findChangedFields(baseValues, upload.row).length > 0) {
+  if (replacesUnseenValue(edit, upload.row)) {
     return refuseEntry(lists, edit, { reason: "outdated", detail: null });
   }
+  const changes = pickFields(edit.row, Object.keys(edit.baseValues));
 
   function applyChanges<Entry extends QueueEntry>(entry: Entry): Entry {
     return entry.id === upload.id

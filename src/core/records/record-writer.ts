@@ -1,3 +1,4 @@
+import { getDeletionCursor } from "../queue/deletion-cursor";
 import type { EntryHeader, PutEntry } from "../queue/queue-entry";
 import {
   combineEdits,
@@ -116,18 +117,21 @@ export function createRecordWriter({
 
   function queueDeletion(key: RecordKey): void {
     const view = records.getView(key.scope);
-    const queuedDeletions = queue.store
+    const scopeWrites = queue.store
       .getState()
-      .writes.filter((entry) => entry.method === "delete")
-      .filter(
-        (entry) =>
-          entry.scope === key.scope &&
-          entry.cachedServerUpdatedAt === undefined,
-      );
-    if (queuedDeletions.some(({ recordId }) => recordId === key.recordId))
-      return;
-    // A queued deletion has hidden the changes pulled since, so the user has not seen those.
-    const { cursor } = queuedDeletions[0] ?? { cursor: getCursor() };
+      .writes.filter(({ scope }) => scope === key.scope);
+    const isQueued = scopeWrites.some(
+      (entry) =>
+        entry.method === "delete" &&
+        entry.recordId === key.recordId &&
+        entry.cachedServerUpdatedAt === undefined,
+    );
+    if (isQueued) return;
+    const cursor = getDeletionCursor(
+      records.getCachedRows(key.scope) ?? [],
+      scopeWrites,
+      getCursor(),
+    );
     records.appendWrite({
       ...createHeader(key),
       method: "delete",

@@ -78,3 +78,20 @@ test("deleting an image that another device has measured asks again", async () =
     { type: "refused-deletion", record: { plumbLineX: 700 } },
   ]);
 });
+
+test("deleting a patient keeps a value that an invalid queued edit had hidden", async () => {
+  const { device, server, account, patient, patientTarget } =
+    await setUpDevice();
+  server.setFault({ type: "delay", delayMs: 100 });
+  account.seedRows({ patients: [{ ...patient, occupation: "Unseen" }] });
+  await advanceTime();
+  await device.actions.updateRecord(patientTarget, {
+    occupation: "x".repeat(61),
+  });
+  await advanceTime(100);
+
+  await device.actions.deleteRecord(patientTarget);
+  await advanceTime(1_000);
+
+  expect(account.getRows().patients).toMatchObject([{ occupation: "Unseen" }]);
+});
