@@ -3,7 +3,6 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 
 from app.api import create_api
 from app.database import create_database_engine
@@ -17,8 +16,6 @@ from app.settings import Settings
 
 MAX_JSON_BYTES = 2 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
-# Level 6 makes a sync page 14% smaller, but takes more than twice as long.
-GZIP_LEVEL = 2
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -44,7 +41,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         default_max_bytes=MAX_JSON_BYTES,
         max_bytes_by_endpoint={upload_image: MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES},
     )
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(RedactedErrorMiddleware)
     app.add_middleware(NoStoreMiddleware)
     return app

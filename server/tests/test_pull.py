@@ -62,3 +62,9 @@ def test_rows_that_share_a_timestamp_stay_on_one_page(device, patient):
 
 def test_pull_is_compressed(device, rows):
     assert device.get("/sync").headers["Content-Encoding"] == "gzip"
+
+
+def test_pull_is_plain_for_a_client_without_gzip(device, rows):
+    response = device.get("/sync", headers={"Accept-Encoding": "identity"})
+
+    assert "Content-Encoding" not in response.headers

@@ -1,16 +1,31 @@
 """Response classes, and the error responses that routes declare in OpenAPI."""
 
 from fastapi import Response
+from isal import igzip
+from starlette.datastructures import Headers
+from starlette.types import Receive, Scope, Send
 
 from app.fields import ApiModel
 
 ResponseDeclarations = dict[int | str, dict[str, object]]
 
+GZIP_LEVEL = 2
+
 
 class RawJsonResponse(Response):
-    """JSON that is already serialized."""
+    """JSON that is already serialized, sent with gzip to a client that accepts it.
+
+    ISA-L compresses a sync page about four times faster than the zlib of `GZipMiddleware`.
+    """
 
     media_type = "application/json"
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        self.headers.add_vary_header("Accept-Encoding")
+        if "gzip" in Headers(scope=scope).get("Accept-Encoding", ""):
+            self.body = igzip.compress(self.body, compresslevel=GZIP_LEVEL)
+            self.headers.update({"Content-Encoding": "gzip", "Content-Length": str(len(self.body))})
+        await super().__call__(scope, receive, send)
 
 
 class ErrorResponse(ApiModel):
