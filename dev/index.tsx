@@ -4,6 +4,7 @@ import { AppRegistry } from "react-native";
 
 import { name as appName } from "../app.json";
 import { App } from "../src/app";
+import { emulateAccessibilityEvents } from "./preview/accessibility-events";
 import { emulateFontScale } from "./preview/font-scale";
 import { createPreviewServices } from "./preview/preview-services";
 
@@ -20,6 +21,7 @@ function Preview(): ReactElement {
   return <App services={services} />;
 }
 
+emulateAccessibilityEvents();
 emulateFontScale();
 AppRegistry.registerComponent(appName, () => Preview);
 

@@ -19,8 +19,7 @@ import { createThemedStyles } from "../theme/create-themed-styles";
 import { durationsMs, radii, sizes, spacing } from "../theme/tokens";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
-import { Text } from "./text";
-import { useAnnouncement } from "./use-announcement";
+import { SheetTitle } from "./sheet-title";
 import { useBackButton } from "./use-back-button";
 
 // Reanimated skips these when the system asks for reduced motion.
@@ -43,7 +42,6 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
-  useAnnouncement(title);
   // Runs before the children mount, so a field with autoFocus keeps its keyboard.
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -89,9 +87,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
+              <SheetTitle title={title} />
               <IconButton
                 icon={X}
                 label={t("actions.close")}
@@ -112,7 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
   panel: {
     width: "100%",
-    maxWidth: sizes.sheetWidth,
+    maxWidth: sizes.readableWidth + 2 * spacing.lg,
     flexShrink: 1,
     overflow: "hidden",
     borderTopLeftRadius: radii.sheet,
@@ -126,5 +122,4 @@ const useStyles = createThemedStyles((colors) => ({
     marginRight: -spacing.sm,
     marginBottom: -spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
 }));

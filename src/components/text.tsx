@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from "react";
+import { createContext, type ReactNode, type Ref, use } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -12,6 +12,7 @@ import { useTheme } from "../theme/use-theme";
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface TextProps extends NativeTextProps {
+  readonly ref?: Ref<NativeText>;
   readonly variant?: TextVariant;
   readonly color?: ColorName;
   readonly align?: "center" | "right";

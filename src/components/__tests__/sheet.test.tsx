@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
+import { advanceTime } from "../../../dev/testing/advance-time";
 import { renderComponent } from "../../../dev/testing/render-component";
 import { ActionSheet } from "../action-sheet";
 import { ConfirmationSheet } from "../confirmation-sheet";
@@ -48,6 +49,22 @@ test("an open sheet hides the screen from the screen reader", async () => {
   expect(
     screen.getByText("Screen content", { includeHiddenElements: true }),
   ).not.toBeVisible();
+});
+
+test("an opened sheet moves screen reader focus to its title", async () => {
+  const sendEvent = jest
+    .spyOn(AccessibilityInfo, "sendAccessibilityEvent")
+    .mockClear();
+  await renderComponent(<SheetExample />);
+
+  await advanceTime(1_000);
+
+  expect(
+    sendEvent.mock.calls.map(([element, eventType]) => [
+      element.props.children,
+      eventType,
+    ]),
+  ).toEqual([["Session", "focus"]]);
 });
 
 test("Close returns to the screen", async () => {
