@@ -49,7 +49,9 @@ export function Banner({
         >
           {message}
         </Text>
-        {isCompact && button}
+        {isCompact && button && (
+          <View style={styles.stackedAction}>{button}</View>
+        )}
       </View>
       {!isCompact && button}
     </View>
@@ -65,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   content: { flex: 1, alignItems: "flex-start" },
+  stackedAction: { maxWidth: "100%", marginBottom: spacing.sm },
   message: { maxWidth: "100%", paddingVertical: 11 },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { spacing } from "../theme/tokens";
 import { useLayout } from "../theme/use-layout";
 import { useTheme } from "../theme/use-theme";
 import { Icon } from "./icon";
@@ -59,7 +60,9 @@ export function ListRow({
         subtitle={subtitle}
         color={isDestructive ? "danger" : "text"}
       >
-        {isCompact && detail}
+        {isCompact && detail ? (
+          <View style={styles.stackedDetail}>{detail}</View>
+        ) : null}
       </RowText>
       {!isCompact && detail && <View style={styles.detail}>{detail}</View>}
       {/* Not aria-busy: Android would keep "busy" as the name of a row without aria-label. */}
@@ -83,4 +86,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   detail: { maxWidth: "45%" },
+  stackedDetail: { maxWidth: "100%", marginTop: spacing.xs },
 });

@@ -45,6 +45,7 @@ export function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const maxWidth = isWide ? sizes.wideWidth : sizes.readableWidth;
   const { paddingHorizontal } = useContentPadding(maxWidth);
+  const footerPadding = useContentPadding().paddingHorizontal;
   const [footerHeight, setFooterHeight] = useState(0);
 
   // The tab bar covers the home bar.
@@ -80,7 +81,10 @@ export function Screen({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
             styles.footer,
-            { paddingHorizontal, paddingBottom: bottomInset + spacing.md },
+            {
+              paddingHorizontal: footerPadding,
+              paddingBottom: bottomInset + spacing.md,
+            },
           ]}
         >
           {footer}

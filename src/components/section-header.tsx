@@ -26,7 +26,7 @@ export function SectionHeader({
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.detail}>
             {detail}
           </Text>
         ) : null}
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingVertical: (sizes.touchTarget - typography.section.lineHeight) / 2,
   },
+  detail: { paddingVertical: spacing.sm },
   description: { marginTop: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { radii, sizes, spacing } from "../theme/tokens";
+import { useTheme } from "../theme/use-theme";
 import type { Choice } from "./choice-chips";
 import { CountPill } from "./count-pill";
 import { TabList } from "./tab-list";
@@ -30,6 +31,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const { isDark } = useTheme();
+  const selectedStyle = [styles.selected, isDark && styles.darkSelected];
   const minWidth = `${EQUAL_SHARE_PERCENT / options.length}%` as const;
 
   return (
@@ -45,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.target, { minWidth }]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View style={[styles.segment, isSelected && selectedStyle]}>
               <Text
                 variant="label"
                 color={isSelected ? "primary" : "textSecondary"}
@@ -82,5 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surfaceSubtle,
   },
   selected: { borderColor: colors.border, backgroundColor: colors.surface },
+  // In the dark scheme, the fill alone is too close to the track's.
+  darkSelected: { borderColor: colors.controlBorder },
   label: { flexShrink: 1 },
 }));

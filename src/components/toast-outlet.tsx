@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { durationsMs, radii, sizes, spacing } from "../theme/tokens";
+import { useLayout } from "../theme/use-layout";
 import { Text } from "./text";
 import { TextButton } from "./text-button";
 import { CurrentToastContext, useShowToast } from "./toast-provider";
@@ -22,7 +23,8 @@ export function ToastOutlet({ bottomOffset }: ToastOutletProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { paddingHorizontal } = useContentPadding(sizes.sheetWidth);
+  const { isCompact } = useLayout();
+  const { paddingHorizontal } = useContentPadding();
   const toast = use(CurrentToastContext);
   const showToast = useShowToast();
 
@@ -39,8 +41,18 @@ export function ToastOutlet({ bottomOffset }: ToastOutletProps): ReactNode {
       offset={{ opened: insets.bottom }}
       style={[styles.container, position]}
     >
-      <Animated.View entering={ENTERING} style={styles.toast}>
-        <Text role="status" color="onEmphasis" style={styles.message}>
+      <Animated.View
+        entering={ENTERING}
+        style={[styles.toast, isCompact ? styles.stack : styles.row]}
+      >
+        <Text
+          role="status"
+          color="onEmphasis"
+          style={[
+            styles.message,
+            isCompact ? styles.stackedMessage : styles.rowMessage,
+          ]}
+        >
           {message}
         </Text>
         {onUndo && (
@@ -62,12 +74,14 @@ const useStyles = createThemedStyles((colors) => ({
   container: { position: "absolute" },
   toast: {
     minHeight: sizes.button,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.lg,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     backgroundColor: colors.emphasis,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  stack: { alignItems: "flex-end" },
+  message: { paddingVertical: spacing.sm },
+  rowMessage: { flex: 1 },
+  stackedMessage: { alignSelf: "stretch" },
 }));

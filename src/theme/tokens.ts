@@ -26,7 +26,7 @@ export const sizes = {
   touchTarget: 44,
   field: 48,
   button: 52,
-  sheetWidth: 560,
+  narrowWidth: 560,
   readableWidth: 640,
   wideWidth: 1100,
 } as const;

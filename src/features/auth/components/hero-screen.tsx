@@ -24,7 +24,7 @@ export function HeroScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const padding = useContentPadding(sizes.sheetWidth);
+  const padding = useContentPadding(sizes.narrowWidth);
   const paddingHorizontal = padding.paddingHorizontal + spacing.sm;
   // In landscape, a share of the height alone would crop the logo.
   const maxHeight = Math.max(width, height) * maxHeroFraction;

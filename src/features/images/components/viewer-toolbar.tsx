@@ -92,7 +92,7 @@ export function ViewerToolbar({
 const styles = StyleSheet.create({
   toolbar: {
     width: "100%",
-    maxWidth: sizes.sheetWidth,
+    maxWidth: sizes.narrowWidth,
     alignSelf: "center",
     flexDirection: "row",
     flexWrap: "wrap",
