@@ -49,7 +49,12 @@ export function ProfileCard(): ReactNode {
             {details}
           </Text>
         ) : null}
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {email}
         </Text>
       </View>

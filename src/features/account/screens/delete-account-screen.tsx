@@ -80,11 +80,15 @@ export function DeleteAccountScreen(): ReactNode {
       <ListCard>
         <ExportRow />
       </ListCard>
+      <SectionHeader
+        title={t("auth:fields.password")}
+        description={t("deletion.passwordHint")}
+      />
       <PasswordField
         form={form}
         name="currentPassword"
         label={t("auth:fields.password")}
-        hint={t("deletion.passwordHint")}
+        isLabelHidden
         onSubmitEditing={() => requestConfirmation()}
       />
       {isConfirming && (

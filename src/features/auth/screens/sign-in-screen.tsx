@@ -82,6 +82,10 @@ const styles = StyleSheet.create({
   fields: { marginBottom: spacing.md },
   row: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs },
   // The reversed wrap keeps the label next to its field when the link does not fit beside it.
-  passwordLabel: { flexWrap: "wrap-reverse", justifyContent: "space-between" },
+  passwordLabel: {
+    flexWrap: "wrap-reverse",
+    justifyContent: "space-between",
+    marginTop: spacing.sm,
+  },
   registration: { flexWrap: "wrap", justifyContent: "center" },
 });

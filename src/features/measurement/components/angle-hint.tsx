@@ -24,6 +24,7 @@ const useStyles = createThemedStyles((colors) => ({
   hint: {
     alignSelf: "center",
     margin: spacing.sm,
+    marginTop: "auto",
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

@@ -72,6 +72,7 @@ export function CompensationAngleButtons({
           key={phase}
           label={t(`phases.${phase}.${isAngleUsed(phase) ? "used" : "use"}`)}
           icon={isAngleUsed(phase) ? Check : undefined}
+          isIconRequired={isAngleUsed(phase)}
           variant={
             phase === taggedPhase && !isAngleUsed(phase)
               ? "primary"

@@ -50,18 +50,20 @@ export function ProgressSheet({
           fraction={calculateProgressFraction(progress)}
         />
       </View>
-      {isSlow && progress.stage === "downloading" && (
+      <View style={styles.buttons}>
+        {isSlow && progress.stage === "downloading" && (
+          <Button
+            label={t("skipImages")}
+            variant="secondary"
+            onPress={onSkipImages}
+          />
+        )}
         <Button
-          label={t("skipImages")}
+          label={t("common:actions.cancel")}
           variant="secondary"
-          onPress={onSkipImages}
+          onPress={onCancel}
         />
-      )}
-      <Button
-        label={t("common:actions.cancel")}
-        variant="secondary"
-        onPress={onCancel}
-      />
+      </View>
     </Sheet>
   );
 }
@@ -70,4 +72,5 @@ const styles = StyleSheet.create({
   progress: { gap: spacing.sm, marginBottom: spacing.sm },
   stage: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { flex: 1 },
+  buttons: { gap: spacing.sm },
 });

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 
 import { Icon } from "../../../components/icon";
+import { Text } from "../../../components/text";
 import { useImageUri } from "../../../core/images/image-hooks";
 import type { ImageReference } from "../../../core/images/image-locations";
 import { createThemedStyles } from "../../../theme/create-themed-styles";
-import { radii } from "../../../theme/tokens";
+import { radii, spacing } from "../../../theme/tokens";
 
 const IMAGE_HEIGHT = 180;
 
@@ -31,7 +32,14 @@ export function ReviewImage({ image }: ReviewImageProps): ReactNode {
       )}
       style={styles.frame}
     >
-      {isUnavailable && <Icon icon={ImageOff} />}
+      {isUnavailable && (
+        <>
+          <Icon icon={ImageOff} />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t("values.imageUnavailable")}
+          </Text>
+        </>
+      )}
       {file.status === "ready" && (
         <Image
           source={{ uri: file.uri }}
@@ -48,6 +56,8 @@ const useStyles = createThemedStyles((colors) => ({
     height: IMAGE_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
+    gap: spacing.xs,
+    marginTop: spacing.xs,
     overflow: "hidden",
     borderRadius: radii.field,
     backgroundColor: colors.surfaceSubtle,

@@ -44,9 +44,9 @@ export const report = {
     skip_other: "Continue without them",
   },
   oversized: {
-    title: "The report is over {{limit, number}} MB",
+    title: "The report is over {{limit, number}}\u00a0MB",
     message:
-      "With its images it takes {{size}} MB, which many mail services refuse. The images stay in the patient’s record either way.",
+      "With its images it takes {{size}}\u00a0MB, which many mail services refuse. The images stay in the patient’s record either way.",
     drop: "Drop the images",
     keep: "Keep the images",
   },
