@@ -116,14 +116,14 @@ test("the photo, a session's image and a patient's image each appear once", () =
   ]);
 });
 
-test("an image's caption has its tags, angle and date", () => {
+test("an image's caption has its tags, angle, session and date", () => {
   const records = buildCycleRecords(
     [{}],
     [{ view: "left", phase: "pre", anglePoints: RIGHT_ANGLE_POINTS }],
   );
 
   expect(buildReportText(records)).toContain(
-    "Left side · Pre · 90° 5 Dec 2026",
+    "Left side · Pre · 90° Session 1 · 5 Dec 2026",
   );
 });
 

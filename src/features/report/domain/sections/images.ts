@@ -1,5 +1,6 @@
 import type { ImageSize } from "../../../../core/services/media-services";
 import { splitIntoBatches } from "../../../../core/storage/grouping";
+import { joinDetails } from "../../../../i18n/text";
 import { lightColors as colors } from "../../../../theme/colors";
 import type { DatedImage } from "../../../images/domain/image-selection";
 import { describeImage } from "../../../images/domain/image-tags";
@@ -13,6 +14,8 @@ interface ImageGrid {
   readonly columnCount: number;
   /** In CSS pixels. */
   readonly maxSize: ImageSize;
+  /** Repeated in each caption, because a page break can separate a row from its session. */
+  readonly sessionTitle?: string;
 }
 
 const SESSION_GRID: ImageGrid = {
@@ -27,11 +30,12 @@ const PATIENT_GRID: ImageGrid = {
 
 function renderFigure(
   image: DatedImage,
-  maxSize: ImageSize,
+  { maxSize, sessionTitle }: ImageGrid,
   { i18n, formatter, imageUris }: ReportContext,
 ): Html {
   const frame = { ...fitImage(image, maxSize), left: 0, top: 0 };
   const tags = describeImage(image, i18n.getFixedT(null, "images"), formatter);
+  const date = formatter.formatDate(image.date);
 
   return html`<figure
     class="figure"
@@ -48,27 +52,28 @@ function renderFigure(
     </div>
     <figcaption>
       <p>${tags}</p>
-      <small>${formatter.formatDate(image.date)}</small>
+      <small>${joinDetails([sessionTitle, date])}</small>
     </figcaption>
   </figure>`;
 }
 
 function renderFigureRows(
   images: readonly DatedImage[],
-  { columnCount, maxSize }: ImageGrid,
+  grid: ImageGrid,
   context: ReportContext,
 ): Html[] {
   return splitIntoBatches(
-    images.map((image) => () => renderFigure(image, maxSize, context)),
-    columnCount,
+    images.map((image) => () => renderFigure(image, grid, context)),
+    grid.columnCount,
   ).map(keepTogether);
 }
 
 export function renderSessionImages(
   images: readonly DatedImage[],
+  sessionTitle: string,
   context: ReportContext,
 ): Html[] {
-  return renderFigureRows(images, SESSION_GRID, context);
+  return renderFigureRows(images, { ...SESSION_GRID, sessionTitle }, context);
 }
 
 export function renderPatientImages(

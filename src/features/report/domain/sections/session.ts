@@ -47,15 +47,16 @@ export function renderSession(
       : html`<p class="field">
           <small>${i18n.t("report:document.noAssessment")}</small>
         </p>`;
+  const title = i18n.t("sessions:numberedTitle", { number });
   const heading = html`<h3 class="session-title">
-    <span>${i18n.t("sessions:numberedTitle", { number })}</span>
+    <span>${title}</span>
     ${formatter.formatDate(session.date)}
   </h3>`;
 
   // As one block, the assessment stays on the page that shows its date.
   return renderSection(heading, [
     html`<div class="assessment">${content}</div>`,
-    ...renderSessionImages(images, context),
+    ...renderSessionImages(images, title, context),
   ]);
 }
 
