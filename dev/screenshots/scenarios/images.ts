@@ -36,7 +36,7 @@ scenario(
     await captureScreen("gallery");
 
     await getThumbnails(page).first().click();
-    await expect(page.getByRole("img", { name: /^Image of/ })).toBeVisible();
+    await expect(page.getByAltText(/^Image of/)).toBeVisible();
     await captureScreen("viewer");
 
     await getButton(page, "Zoom in").click();

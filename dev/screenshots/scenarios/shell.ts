@@ -19,6 +19,7 @@ scenario("unreadable storage", async ({ page, captureScreen }) => {
 
 scenario("offline banner", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
+  await expect(page.getByRole("button", { name: "Marchetti" })).toBeVisible();
   await enableCondition(page, "offline");
   await expect(page.getByText("Offline – changes will sync")).toBeVisible();
   await captureScreen("offline");
