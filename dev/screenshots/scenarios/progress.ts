@@ -63,7 +63,7 @@ scenario("scoliosis", async ({ page, launchSignedIn, captureScreen }) => {
   await launchSignedIn("demo");
   await openNewestCycle(page, "Ferrer");
   await page.getByRole("radio", { name: "Cobb angle" }).click();
-  await captureScreen("cobb-angle");
+  await captureScreen("cobb-angle", { fullHeight: true });
   await page.getByRole("radio", { name: "Gibbosity" }).click();
   await captureScreen("gibbosity");
 });

@@ -71,6 +71,17 @@ describe("date labels", () => {
     ).toEqual(expected);
   });
 
+  test("7 sessions on a wide chart are labelled at an even step", () => {
+    const chart = buildPainChart(7, { ...PHONE_SIZE, width: 640 });
+
+    expect(getDateLabels(chart).map(({ text }) => text)).toEqual([
+      "5 Dec",
+      "19 Dec",
+      "2 Jan",
+      "16 Jan",
+    ]);
+  });
+
   test("never overlap or leave the chart", () => {
     const sizes = fc.record({
       width: fc.integer({ min: 250, max: 640 }),

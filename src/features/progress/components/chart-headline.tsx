@@ -6,7 +6,8 @@ import Svg from "react-native-svg";
 
 import { Icon } from "../../../components/icon";
 import { Text } from "../../../components/text";
-import { spacing } from "../../../theme/tokens";
+import { sizes, spacing } from "../../../theme/tokens";
+import { useLayout } from "../../../theme/use-layout";
 import { PHASES } from "../../rebalancing/domain/session-phases";
 import { buildLinePaths } from "../domain/chart-paths";
 import type { LineName, ProgressSeries } from "../domain/progress-series";
@@ -48,6 +49,7 @@ interface ChartHeadlineProps {
 export function ChartHeadline({ series }: ChartHeadlineProps): ReactNode {
   const { t } = useTranslation("progress");
   const { formatValue } = useProgressFormatter();
+  const { fontScale } = useLayout();
   const trends = buildTrends(series);
   const phaseNames = PHASES.filter((phase) =>
     series.lines.some(({ name }) => name === phase),
@@ -60,7 +62,11 @@ export function ChartHeadline({ series }: ChartHeadlineProps): ReactNode {
         <Text variant={variant}>{formatValue(series.metric, firstValue)}</Text>
         {lastValue !== null && (
           <>
-            <Icon icon={ArrowRight} color="text" />
+            <Icon
+              icon={ArrowRight}
+              color="text"
+              size={sizes.icon * fontScale}
+            />
             <Text variant={variant}>
               {formatValue(series.metric, lastValue)}
             </Text>

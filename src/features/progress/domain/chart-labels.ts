@@ -4,6 +4,8 @@ import type { Formatter } from "../../../i18n/formatter";
 /** In em. Above the mean for dates and numbers, in the app's font and in the report's system fonts. */
 const CHARACTER_WIDTH = 0.6;
 const MAX_DATE_LABEL_COUNT = 6;
+/** Below this step between labelled sessions, rounding makes the gaps visibly uneven. */
+const MIN_FRACTIONAL_STEP = 2;
 /** Beyond this span, a day and month alone no longer place a session. */
 const MAX_DAYS_WITHOUT_YEAR = 300;
 
@@ -26,10 +28,10 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return text.length * fontSize * CHARACTER_WIDTH;
 }
 
-/** Spreads `labelCount` indexes from 0 to `lastIndex`. */
-function spreadIndexes(lastIndex: number, labelCount: number): number[] {
+/** Spreads `labelCount` indexes from 0, about `step` apart. */
+function spreadIndexes(step: number, labelCount: number): number[] {
   return Array.from({ length: labelCount }, (_label, labelIndex) =>
-    Math.round((labelIndex * lastIndex) / (labelCount - 1)),
+    Math.round(labelIndex * step),
   );
 }
 
@@ -64,7 +66,9 @@ export function buildDateLabels(
 
   const maxLabelCount = Math.min(dates.length, MAX_DATE_LABEL_COUNT);
   for (let labelCount = maxLabelCount; labelCount > 1; labelCount -= 1) {
-    const indexes = spreadIndexes(lastIndex, labelCount);
+    const step = lastIndex / (labelCount - 1);
+    if (!Number.isInteger(step) && step < MIN_FRACTIONAL_STEP) continue;
+    const indexes = spreadIndexes(step, labelCount);
     const labels = dates.flatMap((date, index) =>
       indexes.includes(index) ? buildLabel(date, index) : [],
     );
