@@ -55,7 +55,7 @@ scenario("follow-up", async ({ page, launchSignedIn, captureScreen }) => {
   const angleInput = page.getByRole("textbox", { name: "Compensation angle" });
   await angleInput.fill("181");
   await expect(page.getByRole("alert")).toBeVisible();
-  await captureScreen("invalid-angle");
+  await captureScreen("invalid-angle", { fullHeight: true });
 
   await page.getByRole("button", { name: "Continue to Post" }).click();
   await expect(page.getByRole("dialog")).toBeVisible();
@@ -71,7 +71,7 @@ scenario("follow-up", async ({ page, launchSignedIn, captureScreen }) => {
   await angleInput.fill("140.5");
   await captureScreen("post-other-joint");
   await selectTab(page, "Compare");
-  await captureScreen("compare-not-available");
+  await captureScreen("compare-not-available", { fullHeight: true });
 });
 
 scenario(
@@ -81,7 +81,7 @@ scenario(
     await addOfflineSession(page, "Vasconcelos");
     await openColumn(page, "Rebalancing");
     await page.getByRole("button", { name: "Same joint" }).click();
-    await captureScreen("long-joint-label");
+    await captureScreen("long-joint-label", { fullHeight: true });
   },
 );
 

@@ -30,7 +30,7 @@ interface AngleCardProps {
 
 export function AngleCard({ target, guardRef }: AngleCardProps): ReactNode {
   const { t } = useTranslation("rebalancing");
-  const { isCompact, fontScale } = useLayout();
+  const { isNarrow, fontScale } = useLayout();
   const { phase } = target;
   const joint = useSessionPhases(target, (phases) =>
     getJointLabel(phases, phase),
@@ -54,11 +54,11 @@ export function AngleCard({ target, guardRef }: AngleCardProps): ReactNode {
       </Text>
       {/* The angle field is too narrow for its error, which therefore spans both fields. */}
       <Field label={t("metrics.angle")} isLabelHidden error={error}>
-        <View style={[styles.fields, !isCompact && styles.row]}>
-          <View style={!isCompact && styles.joint}>
+        <View style={[styles.fields, !isNarrow && styles.row]}>
+          <View style={!isNarrow && styles.joint}>
             <JointField target={target} joint={joint} />
           </View>
-          <View style={!isCompact && { width: ANGLE_FIELD_WIDTH * fontScale }}>
+          <View style={!isNarrow && { width: ANGLE_FIELD_WIDTH * fontScale }}>
             <DecimalField
               {...angleInput}
               label={t("metrics.angle")}

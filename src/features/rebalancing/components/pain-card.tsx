@@ -27,7 +27,7 @@ interface PainCardProps {
 export function PainCard({ target }: PainCardProps): ReactNode {
   const { t } = useTranslation("rebalancing");
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow, isWide } = useLayout();
   const { updateRecord } = useRecordActions();
   const reference = useReferencePhases(target, "pain");
   const savedScore = useSessionPhases(
@@ -77,8 +77,8 @@ export function PainCard({ target }: PainCardProps): ReactNode {
           </Text>
         </View>
       </View>
-      <View style={styles.scale}>
-        <View style={styles.track}>
+      <View style={[styles.scale, isNarrow && styles.narrowScale]}>
+        <View style={isWide ? styles.wideTrack : styles.track}>
           <Slider
             accessibilityLabel={t("metrics.pain")}
             accessibilityIncrements={SCORES.map(String)}
@@ -121,17 +121,18 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "flex-end",
     alignItems: "center",
+    alignContent: "center",
     gap: spacing.sm,
   },
   title: { flex: 1 },
   // Enlarged text would otherwise wrap when Clear appears, and move the slider during a drag.
   fullWidthTitle: { width: "100%" },
   score: { flexDirection: "row", alignItems: "baseline", gap: spacing.xs },
-  scale: {
-    marginTop: -spacing.sm,
-    marginHorizontal: -spacing.xs - sizes.border,
-  },
+  scale: { marginTop: -spacing.sm, marginHorizontal: -spacing.xs / 2 },
+  // Six touch targets are wider than the card's content on a small phone.
+  narrowScale: { marginHorizontal: -spacing.xs - sizes.border },
+  track: { marginHorizontal: (THUMB_SIZE + spacing.xs) / 2 },
   // Together these margins centre the thumb over each score of a single row.
-  track: { marginHorizontal: `${100 / SCORES.length / 2}%` },
+  wideTrack: { marginHorizontal: `${100 / SCORES.length / 2}%` },
   slider: { height: sizes.touchTarget, marginHorizontal: -THUMB_SIZE / 2 },
 });

@@ -14,7 +14,8 @@ export const SCORES = Array.from(
   (_score, index) => index,
 );
 
-const WRAPPED_COLUMN_COUNT = 6;
+/** One sixth, rounded down so that the sixth score never wraps. */
+const WRAPPED_TARGET_WIDTH = "16.6%";
 
 interface PainScoresProps {
   readonly value: number | null;
@@ -55,7 +56,7 @@ export function PainScores({ value, onChange }: PainScoresProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   scores: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   singleRowTarget: { flex: 1 },
-  wrappedTarget: { width: `${Math.floor(100 / WRAPPED_COLUMN_COUNT)}%` },
+  wrappedTarget: { width: WRAPPED_TARGET_WIDTH },
   key: {
     flexGrow: 1,
     alignItems: "center",

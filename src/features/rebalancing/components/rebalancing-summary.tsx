@@ -72,6 +72,11 @@ export function RebalancingSummary({
 
 const styles = StyleSheet.create({
   summary: { alignSelf: "stretch", gap: spacing.xs },
-  metrics: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  metrics: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: spacing.xs,
+    columnGap: spacing.md,
+  },
   metric: { flexGrow: 1 },
 });

@@ -9,7 +9,7 @@ export const rebalancing = {
   },
   shortMetrics: { tests: "Tests", pain: "Pain", angle: "Angle" },
   hints: {
-    phaseValue: "{{phase}} {{value}}",
+    phaseValue: "{{phase}}\u00a0{{value}}",
     pre: "On {{date}}: {{values}}",
     post: "This session: {{values}}",
   },

@@ -9,7 +9,7 @@ export const rebalancing = {
   },
   shortMetrics: { tests: "Pruebas", pain: "Dolor", angle: "Ángulo" },
   hints: {
-    phaseValue: "{{phase}} {{value}}",
+    phaseValue: "{{phase}}\u00a0{{value}}",
     pre: "El {{date}}: {{values}}",
     post: "Esta sesión: {{values}}",
   },

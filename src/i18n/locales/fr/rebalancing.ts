@@ -9,7 +9,7 @@ export const rebalancing = {
   },
   shortMetrics: { tests: "Tests", pain: "Douleur", angle: "Angle" },
   hints: {
-    phaseValue: "{{phase}} {{value}}",
+    phaseValue: "{{phase}}\u00a0{{value}}",
     pre: "Le {{date}}\u00a0: {{values}}",
     post: "Cette séance\u00a0: {{values}}",
   },

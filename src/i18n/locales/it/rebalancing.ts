@@ -9,7 +9,7 @@ export const rebalancing = {
   },
   shortMetrics: { tests: "Test", pain: "Dolore", angle: "Angolo" },
   hints: {
-    phaseValue: "{{phase}} {{value}}",
+    phaseValue: "{{phase}}\u00a0{{value}}",
     pre: "{{date}}: {{values}}",
     post: "Questa seduta: {{values}}",
   },

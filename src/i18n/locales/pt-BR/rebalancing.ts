@@ -9,7 +9,7 @@ export const rebalancing = {
   },
   shortMetrics: { tests: "Testes", pain: "Dor", angle: "Ângulo" },
   hints: {
-    phaseValue: "{{phase}} {{value}}",
+    phaseValue: "{{phase}}\u00a0{{value}}",
     pre: "Em {{date}}: {{values}}",
     post: "Esta sessão: {{values}}",
   },
