@@ -7,6 +7,7 @@ import { ListRow } from "../../../components/list-row";
 import { Text } from "../../../components/text";
 import { useNeedsReview } from "../../../core/review/review-hooks";
 import { useFormatter } from "../../../i18n/use-formatter";
+import { useLayout } from "../../../theme/use-layout";
 import { ChangeBadge } from "../../rebalancing/components/change-badge";
 import { comparePhases } from "../../rebalancing/domain/compare-phases";
 import { NeedsReviewBadge } from "../../review/components/needs-review-badge";
@@ -20,6 +21,7 @@ interface SessionRowProps {
 export function SessionRow({ row, today }: SessionRowProps): ReactNode {
   const { t } = useTranslation(["cycles", "sessions"]);
   const { formatRelativeDate } = useFormatter();
+  const { isNarrow } = useLayout();
   const navigation = useNavigation();
   const { patientId, sessionId, sessionNumber } = row;
   const needsReview = useNeedsReview(sessionId);
@@ -47,6 +49,8 @@ export function SessionRow({ row, today }: SessionRowProps): ReactNode {
           <ChangeBadge comparison={pain} />
         )
       }
+      // On a small phone, the chevron would make the date wrap.
+      hasChevron={!isNarrow}
       onPress={() => navigation.navigate("Session", { patientId, sessionId })}
     />
   );

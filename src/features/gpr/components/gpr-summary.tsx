@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/text";
 import type { Session } from "../../../core/records/record-types";
 import { joinDetails } from "../../../i18n/text";
+import { spacing } from "../../../theme/tokens";
 import { getFamilyNames } from "../domain/family-names";
 import { getMostMarkedFamilyIds } from "../domain/family-rows";
 import { getTreatmentPostureNames } from "../domain/treatment-postures";
@@ -25,7 +27,7 @@ export function GprSummary({ session }: GprSummaryProps): ReactNode {
     return <Text color="textSecondary">{t("emptySummary")}</Text>;
   }
   return (
-    <>
+    <View style={styles.summary}>
       {familyNames.map((name) => (
         <Text key={name}>{name}</Text>
       ))}
@@ -40,6 +42,10 @@ export function GprSummary({ session }: GprSummaryProps): ReactNode {
           {t("homeExercises.summary", { exercises: homeExercises })}
         </Text>
       ) : null}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+});

@@ -42,6 +42,11 @@ export function PatientHeader({ patient }: PatientHeaderProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  row: { flexDirection: "row", alignItems: "center" },
-  identity: { flexShrink: 1, alignItems: "flex-start", gap: spacing.xs },
+  row: { flexDirection: "row" },
+  identity: {
+    flexShrink: 1,
+    alignItems: "flex-start",
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
 });

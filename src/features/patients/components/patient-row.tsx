@@ -21,11 +21,17 @@ interface PatientRowProps {
 function LastSession({ patient, today }: PatientRowProps): ReactNode {
   const { t } = useTranslation("patients");
   const { formatRelativeDate } = useFormatter();
-  const { isNarrow } = useLayout();
+  const { isNarrow, fontScale } = useLayout();
   const date = patient.latestSession?.date;
 
   return (
-    <View style={isNarrow ? styles.sessionLine : styles.sessionColumn}>
+    <View
+      style={
+        isNarrow
+          ? [styles.sessionLine, { columnGap: spacing.xs * fontScale }]
+          : styles.sessionColumn
+      }
+    >
       <Text variant="caption" color="textSecondary">
         {t(date ? "list.lastSession" : "list.noSessions")}
       </Text>
@@ -80,6 +86,5 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.xs,
   },
 });

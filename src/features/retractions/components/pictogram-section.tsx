@@ -24,7 +24,7 @@ export function PictogramSection({
         <ColumnHeadings columnIds={columnIds} gap={figureColumnWidth} />
       </View>
       {rows.map((row) => (
-        <View key={row.id}>
+        <View key={row.id} style={styles.row}>
           <ConnectedRow exam={exam} row={row} columnIds={columnIds}>
             <RowPictogram
               rowId={row.id}
@@ -48,5 +48,6 @@ export function PictogramSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
+  row: { gap: spacing.xs / 2 },
   headings: { paddingBottom: spacing.xs },
 });

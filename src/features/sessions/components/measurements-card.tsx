@@ -80,24 +80,23 @@ function MeasurementInput({
 export function MeasurementsCard({
   records,
 }: MeasurementsCardProps): ReactNode {
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const inputs = useRef<Partial<Record<MeasurementField, TextInput | null>>>(
     {},
   );
   const fields = getMeasurementFields(getStoredScoliosis(records.session));
+  const hasOddFieldCount = fields.length % 2 === 1;
+  const isSingleRow = isWide && hasOddFieldCount;
 
   return (
     <Card style={styles.card}>
       {fields.map((field, index) => {
         const nextField = fields[index + 1];
-        const isUnpaired = index === 0 && fields.length % 2 === 1;
+        const isUnpaired = index === 0 && hasOddFieldCount;
+        const gridStyle =
+          isCompact || isUnpaired ? styles.fullWidth : styles.halfWidth;
         return (
-          <View
-            key={field}
-            style={
-              isCompact || isUnpaired ? styles.fullWidth : styles.halfWidth
-            }
-          >
+          <View key={field} style={isSingleRow ? styles.equalWidth : gridStyle}>
             <MeasurementInput
               records={records}
               field={field}
@@ -120,6 +119,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     rowGap: spacing.lg,
   },
+  equalWidth: { flex: 1 },
   halfWidth: { width: "48%" },
   fullWidth: { width: "100%" },
 });

@@ -22,6 +22,7 @@ import { ColumnCard } from "./column-card";
 import { ScoliosisColumn } from "./scoliosis-column";
 
 const NOTE_LINE_COUNT = 4;
+const BLANK_LINES_PATTERN = /\n{2,}/g;
 
 interface SessionColumnsProps {
   readonly records: SessionRecords;
@@ -80,7 +81,8 @@ export function SessionColumns({
           color={session.notes ? "text" : "textSecondary"}
           numberOfLines={NOTE_LINE_COUNT}
         >
-          {session.notes || t("notes.emptySummary")}
+          {session.notes.replace(BLANK_LINES_PATTERN, "\n") ||
+            t("notes.emptySummary")}
         </Text>
       </ColumnCard>
     </View>
