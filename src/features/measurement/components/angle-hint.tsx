@@ -24,7 +24,6 @@ const useStyles = createThemedStyles((colors) => ({
   hint: {
     alignSelf: "center",
     margin: spacing.sm,
-    marginTop: "auto",
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

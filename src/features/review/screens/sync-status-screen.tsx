@@ -82,7 +82,7 @@ export function SyncStatusScreen({
         <ListRow
           icon={Clock}
           title={t("sync.lastSync")}
-          trailing={
+          subtitle={
             status.lastSyncedAt
               ? formatTimestamp(status.lastSyncedAt)
               : t("sync.never")

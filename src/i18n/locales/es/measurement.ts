@@ -36,14 +36,14 @@ export const measurement = {
   },
   phases: {
     pre: {
-      use: "Usar como Pre",
+      use: "Usar en Pre",
       used: "Ángulo Pre",
       saved: "Ángulo de compensación Pre fijado en {{angle}}.",
       replaced:
         "Ángulo de compensación Pre cambiado de {{previousAngle}} a {{angle}}.",
     },
     post: {
-      use: "Usar como Post",
+      use: "Usar en Post",
       used: "Ángulo Post",
       saved: "Ángulo de compensación Post fijado en {{angle}}.",
       replaced:

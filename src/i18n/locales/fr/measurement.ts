@@ -36,14 +36,14 @@ export const measurement = {
   },
   phases: {
     pre: {
-      use: "Utiliser en Pré",
+      use: "Noter en Pré",
       used: "Angle Pré",
       saved: "Angle de compensation Pré fixé à {{angle}}.",
       replaced:
         "Angle de compensation Pré passé de {{previousAngle}} à {{angle}}.",
     },
     post: {
-      use: "Utiliser en Post",
+      use: "Noter en Post",
       used: "Angle Post",
       saved: "Angle de compensation Post fixé à {{angle}}.",
       replaced:

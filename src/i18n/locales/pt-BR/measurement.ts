@@ -36,14 +36,14 @@ export const measurement = {
   },
   phases: {
     pre: {
-      use: "Usar como Pré",
+      use: "Usar no Pré",
       used: "Ângulo Pré",
       saved: "Ângulo de compensação Pré definido em {{angle}}.",
       replaced:
         "Ângulo de compensação Pré alterado de {{previousAngle}} para {{angle}}.",
     },
     post: {
-      use: "Usar como Pós",
+      use: "Usar no Pós",
       used: "Ângulo Pós",
       saved: "Ângulo de compensação Pós definido em {{angle}}.",
       replaced:
