@@ -1,5 +1,4 @@
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-const APOSTROPHE_PATTERN = /['‘’ʼ`´]/g;
+const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'‘’ʼ`´]/g;
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
@@ -27,8 +26,7 @@ export function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")
-    .replace(COMBINING_MARK_PATTERN, "")
-    .replace(APOSTROPHE_PATTERN, "")
+    .replace(ACCENT_OR_APOSTROPHE_PATTERN, "")
     .replace(
       REPLACED_LETTER_PATTERN,
       (letter) => LETTER_REPLACEMENTS[letter] ?? letter,

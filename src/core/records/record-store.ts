@@ -85,7 +85,7 @@ export function createRecordStore(
       if (indexEntry === undefined) requiredScopes.push(scope);
       else index.set(scope, indexEntry);
     }
-    views.setIndex([...index].filter(([scope]) => !views.getCachedRows(scope)));
+    views.setIndex(index);
     await loadScopes(requiredScopes);
     await loadConflictScopes();
   }

@@ -33,7 +33,8 @@ export interface RecordViews {
   getCachedRows(scope: Scope): readonly CachedRow[] | undefined;
   /** Also knows a loaded patient who was deleted since. */
   getPatientName(scope: Scope): PatientName | null;
-  setIndex(entries: Iterable<readonly [Scope, PatientIndexEntry | null]>): void;
+  /** Skips loaded scopes, whose entries come from their views. */
+  setIndex(entries: ReadonlyMap<Scope, PatientIndexEntry | null>): void;
   /** Keeps the rows in memory, which makes their scopes loaded. */
   addScopes(rowsByScope: RowsByScope): void;
   /** Shows changed rows. For a scope that is not loaded, only the index changes. */
@@ -116,7 +117,9 @@ export function createRecordViews(queue: WriteQueue): RecordViews {
     getCachedRows: (scope) => loadedRows.get(scope),
     getPatientName: (scope) => patientNames.get(scope) ?? null,
     setIndex(entries) {
-      for (const [scope, entry] of entries) setIndexEntry(scope, entry);
+      entries.forEach((entry, scope) => {
+        if (!loadedRows.has(scope)) setIndexEntry(scope, entry);
+      });
       publishDerivedState();
     },
     addScopes(rowsByScope) {
