@@ -7,7 +7,7 @@ import { getApiBaseUrl } from "./preview-url";
 
 export type Account = LoginRequest & AuthResponse;
 
-async function authenticate(
+async function authenticateAccount(
   route: "login" | "register",
   credentials: LoginRequest,
 ): Promise<Account> {
@@ -32,7 +32,7 @@ export function generateCredentials(): LoginRequest {
 
 /** Registers an account without records, under a unique address. */
 export function registerAccount(): Promise<Account> {
-  return authenticate("register", generateCredentials());
+  return authenticateAccount("register", generateCredentials());
 }
 
 /** Registers an account with its own copy of the demo records. */
@@ -46,5 +46,5 @@ export async function registerDemoCopy(): Promise<Account> {
 }
 
 export function signInToDemoAccount(): Promise<Account> {
-  return authenticate("login", DEMO_CREDENTIALS);
+  return authenticateAccount("login", DEMO_CREDENTIALS);
 }

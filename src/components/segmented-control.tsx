@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { radii, sizes, spacing } from "../theme/tokens";
 import { useTheme } from "../theme/use-theme";
-import type { Choice } from "./choice-chips";
+import type { Choice } from "./radio-chips";
 import { CountPill } from "./count-pill";
 import { TabList } from "./tab-list";
 import { Text } from "./text";

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { renderComponent } from "../../../dev/testing/render-component";
 import { Button } from "../button";
 import { DateField } from "../date-field";
-import { FormChoiceChips, FormMultiChoiceChips } from "../form-choice-chips";
+import { FormRadioChips, FormCheckboxChips } from "../form-chips";
 import { FormTextField } from "../form-text-field";
 import { TextField } from "../text-field";
 import { useZodForm } from "../use-zod-form";
@@ -28,14 +28,14 @@ function ExampleForm({ onSubmit }) {
   return (
     <>
       <FormTextField form={form} name="name" label="Name" characterLimit={10} />
-      <FormChoiceChips
+      <FormRadioChips
         form={form}
         name="side"
         label="Side"
         options={buildOptions("Left", "Right")}
         isClearable
       />
-      <FormMultiChoiceChips
+      <FormCheckboxChips
         form={form}
         name="areas"
         label="Areas"

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { DateField } from "../../../components/date-field";
 import { Field } from "../../../components/field";
 import {
-  FormChoiceChips,
-  FormMultiChoiceChips,
-} from "../../../components/form-choice-chips";
+  FormRadioChips,
+  FormCheckboxChips,
+} from "../../../components/form-chips";
 import { FormTextField } from "../../../components/form-text-field";
 import { useListItems } from "../../../core/records/record-hooks";
 import { LoadStandardListsPrompt } from "../../lists/components/load-standard-lists-prompt";
@@ -42,7 +42,7 @@ function BodyAreasField({
     );
   }
   return (
-    <FormMultiChoiceChips
+    <FormCheckboxChips
       form={form}
       name="bodyAreaIds"
       label={t("form.bodyAreas")}
@@ -86,7 +86,7 @@ export function CycleFields({
         multiline
       />
       {hasStatusField && (
-        <FormChoiceChips
+        <FormRadioChips
           form={form}
           name="status"
           label={t("form.status")}

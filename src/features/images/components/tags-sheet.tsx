@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/button";
-import { ChoiceChips } from "../../../components/choice-chips";
+import { RadioChips } from "../../../components/radio-chips";
 import { Field } from "../../../components/field";
 import { Sheet } from "../../../components/sheet";
 import { useRecordActions } from "../../../core/records/record-hooks";
@@ -30,7 +30,7 @@ function TagField<Tag extends string>({
 
   return (
     <Field label={label}>
-      <ChoiceChips<Tag | "none">
+      <RadioChips<Tag | "none">
         label={label}
         options={[
           ...tags.map((tag) => ({ value: tag, label: getTagLabel(tag) })),

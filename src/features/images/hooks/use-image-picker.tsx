@@ -25,7 +25,7 @@ export interface PickerCallbacks {
 interface ImagePickerOptions extends PickerCallbacks {
   readonly title: string;
   readonly allowsMultiple: boolean;
-  /** Must eventually delete the temporary files at `uris`. */
+  /** Takes ownership of the temporary files at `uris`, and must delete them. */
   readonly onPick: (images: PickedImages) => unknown;
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ChoiceChips } from "../../../components/choice-chips";
+import { RadioChips } from "../../../components/radio-chips";
 import { IconButton } from "../../../components/icon-button";
 import { Text } from "../../../components/text";
 import { useFormatter } from "../../../i18n/use-formatter";
@@ -52,7 +52,7 @@ export function MarkerPanel({ editor }: MarkerPanelProps): ReactNode {
           )}
         </View>
         {tool === "angle" && (
-          <ChoiceChips
+          <RadioChips
             label={t("selectedMarker")}
             options={TOOL_MARKER_IDS.angle.map((id) => ({
               value: id,

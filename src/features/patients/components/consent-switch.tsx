@@ -48,7 +48,7 @@ export function ConsentSwitch({
     onChange({ givenOn: date, withdrawnOn: null });
   }
 
-  function toggleConsent(isOn: boolean): void {
+  function setConsentActive(isOn: boolean): void {
     if (isOn) giveConsent(givenOn);
     else onChange(withdrawConsent(savedConsent, givenOn, today));
   }
@@ -61,7 +61,7 @@ export function ConsentSwitch({
           isActive ? undefined : describeConsent(consent, t, formatter)
         }
         isOn={isActive}
-        onChange={toggleConsent}
+        onChange={setConsentActive}
       />
       {isActive && (
         <View style={styles.date}>

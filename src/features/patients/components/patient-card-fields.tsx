@@ -3,7 +3,7 @@ import Phone from "lucide-react-native/icons/phone";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormChoiceChips } from "../../../components/form-choice-chips";
+import { FormRadioChips } from "../../../components/form-chips";
 import { FormTextField } from "../../../components/form-text-field";
 import { ListCard } from "../../../components/list-card";
 import { SectionHeader } from "../../../components/section-header";
@@ -77,7 +77,7 @@ export function PatientCardFields({
         today={today}
         onSubmitEditing={() => form.setFocus("occupation")}
       />
-      <FormChoiceChips
+      <FormRadioChips
         form={form}
         name="sex"
         label={t("fields.sex")}

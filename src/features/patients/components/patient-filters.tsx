@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { ChoiceChips } from "../../../components/choice-chips";
+import { RadioChips } from "../../../components/radio-chips";
 import { spacing } from "../../../theme/tokens";
 import {
   PATIENT_FILTERS,
@@ -33,7 +33,7 @@ export function PatientFilters({
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <ChoiceChips
+      <RadioChips
         label={t("list.filterLabel")}
         options={PATIENT_FILTERS.map((value) => ({
           value,

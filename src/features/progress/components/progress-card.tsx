@@ -3,7 +3,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../../../components/card";
-import { ChoiceChips } from "../../../components/choice-chips";
+import { RadioChips } from "../../../components/radio-chips";
 import { Field } from "../../../components/field";
 import { ListCard } from "../../../components/list-card";
 import { ListRow } from "../../../components/list-row";
@@ -60,7 +60,7 @@ export function ProgressCard({
 
   return (
     <Card>
-      <ChoiceChips
+      <RadioChips
         label={t("metricChoice")}
         options={metrics.map((value) => ({
           value,
@@ -71,7 +71,7 @@ export function ProgressCard({
       />
       {jointOptions.length > 1 && (
         <Field label={t("jointChoice")}>
-          <ChoiceChips
+          <RadioChips
             label={t("jointChoice")}
             options={jointOptions}
             value={series.joint}

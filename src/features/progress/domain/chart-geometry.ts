@@ -1,6 +1,6 @@
 import type { Formatter } from "../../../i18n/formatter";
 import {
-  buildDateLabels,
+  layOutDateLabels,
   type ChartLabel,
   estimateTextWidth,
 } from "./chart-labels";
@@ -125,7 +125,7 @@ export function buildChartGeometry(
     ],
     labels: [
       ...valueLabels,
-      ...buildDateLabels(series.dates, dateAxis, formatter),
+      ...layOutDateLabels(series.dates, dateAxis, formatter),
     ],
     getX,
     buildCursorPaths(index) {

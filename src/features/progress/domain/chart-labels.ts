@@ -6,7 +6,7 @@ const CHARACTER_WIDTH = 0.6;
 const MAX_DATE_LABEL_COUNT = 6;
 /** Below this step between labelled sessions, rounding makes the gaps visibly uneven. */
 const MIN_FRACTIONAL_STEP = 2;
-/** Beyond this span, a day and month alone no longer place a session. */
+/** Beyond this span, a date without its year is ambiguous. */
 const MAX_DAYS_WITHOUT_YEAR = 300;
 
 export interface ChartLabel {
@@ -46,7 +46,7 @@ function hasOverlap(labels: readonly ChartLabel[], fontSize: number): boolean {
 }
 
 /** Labels as many evenly spread sessions as fit inside `width` without touching. */
-export function buildDateLabels(
+export function layOutDateLabels(
   dates: readonly string[],
   { width, baselineY, fontSize, getX }: DateAxis,
   { formatDate, formatShortDate }: Formatter,

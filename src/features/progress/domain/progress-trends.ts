@@ -27,7 +27,7 @@ function buildTrend(series: ProgressSeries, lineName: LineName | null): Trend {
   };
 }
 
-/** Pre and Post measure one thing and share a trend. The two curves of a scoliosis do not. */
+/** Pre and Post measure one quantity and share a trend. The two curves of a scoliosis do not. */
 export function buildTrends(series: ProgressSeries): Trend[] {
   const hasSecondCurve = series.lines.some(
     ({ name }) => name === "secondCobbDeg",

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../components/button";
-import { type Choice, ChoiceChips } from "../../../components/choice-chips";
+import { type Choice, RadioChips } from "../../../components/radio-chips";
 import { Field } from "../../../components/field";
 import { TextField } from "../../../components/text-field";
 import { usePatientSelector } from "../../../core/records/record-hooks";
@@ -82,7 +82,7 @@ export function JointEditor({ target, onDone }: JointEditorProps): ReactNode {
         enterKeyHint="done"
       />
       <Field label={t("joint.suggestionsLabel")}>
-        <ChoiceChips
+        <RadioChips
           label={t("joint.suggestionsLabel")}
           options={movements.map(buildChoice)}
           value={
@@ -94,7 +94,7 @@ export function JointEditor({ target, onDone }: JointEditorProps): ReactNode {
         />
       </Field>
       <Field label={t("joint.sideLabel")}>
-        <ChoiceChips
+        <RadioChips
           label={t("joint.sideLabel")}
           options={sideNames.map(buildChoice)}
           value={parts.side}

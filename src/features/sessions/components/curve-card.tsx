@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "../../../components/card";
-import { ChoiceChips } from "../../../components/choice-chips";
+import { RadioChips } from "../../../components/radio-chips";
 import { Field } from "../../../components/field";
 import { useRecordActions } from "../../../core/records/record-hooks";
 import type { Scoliosis, Session } from "../../../core/records/record-types";
@@ -38,7 +38,7 @@ export function CurveCard({ session }: CurveCardProps): ReactNode {
     <Card style={!isNarrow && styles.row}>
       <View style={[styles.fields, !isNarrow && styles.fill]}>
         <Field label={t("scoliosis.fields.curveType")}>
-          <ChoiceChips
+          <RadioChips
             label={t("scoliosis.fields.curveType")}
             options={CURVE_TYPES.map((value) => ({
               value,
@@ -58,7 +58,7 @@ export function CurveCard({ session }: CurveCardProps): ReactNode {
               : "scoliosis.sideHint",
           )}
         >
-          <ChoiceChips
+          <RadioChips
             label={t("scoliosis.fields.side")}
             options={SIDES.map((value) => ({
               value,

@@ -7,7 +7,7 @@ export interface Choice<Value extends string> {
   readonly label: string;
 }
 
-interface ChoiceChipsProps<Value extends string> {
+interface RadioChipsProps<Value extends string> {
   /** The accessible name of the group. */
   readonly label: string;
   readonly options: readonly Choice<Value>[];
@@ -15,12 +15,12 @@ interface ChoiceChipsProps<Value extends string> {
   readonly onChange: (value: Value) => void;
 }
 
-export function ChoiceChips<Value extends string>({
+export function RadioChips<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceChipsProps<Value>): ReactNode {
+}: RadioChipsProps<Value>): ReactNode {
   return (
     <ChipGroup role="radiogroup" label={label}>
       {options.map((option) => (

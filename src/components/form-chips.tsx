@@ -8,7 +8,7 @@ import {
 } from "react-hook-form";
 
 import { Chip, ChipGroup } from "./chip";
-import { type Choice, ChoiceChips } from "./choice-chips";
+import { type Choice, RadioChips } from "./radio-chips";
 import { Field } from "./field";
 
 interface FormChipsProps<Values extends FieldValues, Output> {
@@ -18,7 +18,7 @@ interface FormChipsProps<Values extends FieldValues, Output> {
   readonly options: readonly Choice<string>[];
 }
 
-interface FormChoiceChipsProps<
+interface FormRadioChipsProps<
   Values extends FieldValues,
   Output,
 > extends FormChipsProps<Values, Output> {
@@ -27,18 +27,18 @@ interface FormChoiceChipsProps<
 }
 
 /** Binds a field that holds one of `options`. */
-export function FormChoiceChips<Values extends FieldValues, Output>({
+export function FormRadioChips<Values extends FieldValues, Output>({
   form,
   name,
   label,
   options,
   isClearable = false,
-}: FormChoiceChipsProps<Values, Output>): ReactNode {
+}: FormRadioChipsProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
 
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <ChoiceChips<string>
+      <RadioChips<string>
         label={label}
         options={options}
         value={field.value}
@@ -51,7 +51,7 @@ export function FormChoiceChips<Values extends FieldValues, Output>({
 }
 
 /** Binds a field that holds an array of `options`. */
-export function FormMultiChoiceChips<Values extends FieldValues, Output>({
+export function FormCheckboxChips<Values extends FieldValues, Output>({
   form,
   name,
   label,
