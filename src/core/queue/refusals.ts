@@ -82,7 +82,7 @@ export function refuseEntry(
   };
 }
 
-/** Queues `entry` again, followed by the entries that were refused under its record. */
+/** Requeues `entry`, then its refused descendants. */
 export function requeueEntry(
   lists: QueueLists,
   entry: RefusedEntry,

@@ -59,12 +59,12 @@ export function findChangedFields(
 }
 
 /** Pasted text can hold invisible characters that the server refuses and the user cannot find. */
-function normalizeText(text: string): string {
+function sanitizeText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTER_PATTERN, "$1").trim();
 }
 
 function normalizeValue(value: unknown): unknown {
-  if (typeof value === "string") return normalizeText(value);
+  if (typeof value === "string") return sanitizeText(value);
   const isNestedObject =
     typeof value === "object" && value !== null && !Array.isArray(value);
   return isNestedObject ? normalizeFields({ ...value }) : value;
