@@ -21,7 +21,10 @@ const collator = new Intl.Collator("en", {
   numeric: true,
 });
 
-/** Returns a key for matching that ignores case, accents, apostrophes and extra spaces. */
+/**
+ * Returns a key for matching that ignores case, accents, apostrophes and extra spaces.
+ * The patient index stores such keys, so a different result needs a storage migration.
+ */
 export function normalizeText(text: string): string {
   return text
     .toLowerCase()

@@ -1,8 +1,11 @@
+import { normalizeText } from "../../i18n/text";
 import type { RecordSet } from "./record-set";
 import type { Patient, RebalancingRecord, Session } from "./record-types";
 
 export const RECENT_SESSION_DAYS = 7;
 const DAY_MS = 24 * 60 * 60_000;
+/** Sorts before a space, so the last name "Da" precedes "Da Silva". */
+const NAME_SEPARATOR = "\u0001";
 
 export type PatientName = Pick<Patient, "firstName" | "lastName">;
 
@@ -19,11 +22,18 @@ export interface PatientIndexEntry
   extends
     PatientName,
     Pick<Patient, "id" | "birthDate" | "photoKey" | "archived"> {
+  /** For sorting and searching. It is stored, so that start-up normalises no name. */
+  readonly nameKey: string;
   /** The start of the newest open cycle, or null when no cycle is open. */
   readonly openCycleStartDate: string | null;
   readonly latestSession: SessionSummary | null;
   /** The sessions at most `RECENT_SESSION_DAYS` before `latestSession`, newest first. */
   readonly earlierSessions: readonly SessionSummary[];
+}
+
+/** Keys order with `<`, which avoids a slow `Intl.Collator` call per comparison on Hermes. */
+export function buildNameKey({ firstName, lastName }: PatientName): string {
+  return normalizeText(`${lastName}${NAME_SEPARATOR}${firstName}`);
 }
 
 /** A joint label alone is not a measurement. */
@@ -84,6 +94,7 @@ export function buildIndexEntry(set: RecordSet): PatientIndexEntry | null {
     id: patient.id,
     firstName: patient.firstName,
     lastName: patient.lastName,
+    nameKey: buildNameKey(patient),
     birthDate: patient.birthDate,
     photoKey: patient.photoKey,
     archived: patient.archived,

@@ -1,14 +1,18 @@
 import { buildPatient } from "../../../../dev/fakes/row-factories";
-import type { PatientIndexEntry } from "../../../core/records/patient-index";
+import {
+  buildNameKey,
+  type PatientIndexEntry,
+} from "../../../core/records/patient-index";
 
 export function buildPatientEntry(
   overrides: Partial<PatientIndexEntry> = {},
 ): PatientIndexEntry {
+  const patient = { ...buildPatient(), ...overrides };
   return {
-    ...buildPatient(),
+    nameKey: buildNameKey(patient),
     openCycleStartDate: null,
     latestSession: null,
     earlierSessions: [],
-    ...overrides,
+    ...patient,
   };
 }

@@ -1,7 +1,7 @@
 import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { formatFullName } from "../domain/patient-name";
 import {
-  buildSearchIndex,
+  sortPatients,
   type PatientFilter,
   searchPatients,
 } from "../domain/patient-search";
@@ -12,7 +12,7 @@ function findNames(
   query: string,
   filter: PatientFilter = "all",
 ) {
-  return searchPatients(buildSearchIndex(patients), query)[filter].map(
+  return searchPatients(sortPatients(patients), query)[filter].map(
     formatFullName,
   );
 }
@@ -80,17 +80,4 @@ test.each([
   ];
 
   expect(findNames(patients, "", filter)).toEqual(expectedNames);
-});
-
-test("an edit of one patient reuses the search entries of the others", () => {
-  const unchangedPatient = buildPatientEntry({ lastName: "Abalos" });
-  const editedPatient = buildPatientEntry({ lastName: "Rossi" });
-  const [entry] = buildSearchIndex([unchangedPatient, editedPatient]);
-
-  const [entryAfterEdit] = buildSearchIndex([
-    unchangedPatient,
-    { ...editedPatient, lastName: "Russo" },
-  ]);
-
-  expect(entryAfterEdit).toBe(entry);
 });

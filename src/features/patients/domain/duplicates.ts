@@ -1,6 +1,8 @@
-import type { PatientIndexEntry } from "../../../core/records/patient-index";
+import {
+  buildNameKey,
+  type PatientIndexEntry,
+} from "../../../core/records/patient-index";
 import type { Patient } from "../../../core/records/record-types";
-import { buildNameKey, getSearchEntry } from "./patient-search";
 
 type Identity = Pick<Patient, "id" | "firstName" | "lastName" | "birthDate">;
 
@@ -13,9 +15,7 @@ export function findDuplicates(
   candidate: Identity,
 ): PatientIndexEntry[] {
   const nameKey = buildNameKey(candidate);
-  const namesakes = patients.filter(
-    (patient) => getSearchEntry(patient).nameKey === nameKey,
-  );
+  const namesakes = patients.filter((patient) => patient.nameKey === nameKey);
   const isUnchanged = namesakes.some(
     ({ id, birthDate }) =>
       id === candidate.id && birthDate === candidate.birthDate,

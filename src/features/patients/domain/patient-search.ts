@@ -1,7 +1,4 @@
-import type {
-  PatientIndexEntry,
-  PatientName,
-} from "../../../core/records/patient-index";
+import type { PatientIndexEntry } from "../../../core/records/patient-index";
 import { normalizeText } from "../../../i18n/text";
 
 export const PATIENT_FILTERS = ["all", "inTreatment", "archived"] as const;
@@ -13,44 +10,21 @@ export type PatientsByFilter = Readonly<
   Record<PatientFilter, readonly PatientIndexEntry[]>
 >;
 
-interface SearchEntry {
-  readonly patient: PatientIndexEntry;
-  readonly nameKey: string;
-}
-
-/** Sorts before a space, so the last name "Da" precedes "Da Silva". */
-const NAME_SEPARATOR = "\u0001";
 const TERM_SEPARATOR_PATTERN = /[ ,.-]+/;
 
-/** An unchanged index entry keeps its identity, so an edit normalises one name. */
-const searchEntryCache = new WeakMap<PatientIndexEntry, SearchEntry>();
-
-/** Keys order with `<`, which avoids a slow `Intl.Collator` call per comparison on Hermes. */
-export function buildNameKey({ firstName, lastName }: PatientName): string {
-  return normalizeText(`${lastName}${NAME_SEPARATOR}${firstName}`);
-}
-
-export function getSearchEntry(patient: PatientIndexEntry): SearchEntry {
-  let entry = searchEntryCache.get(patient);
-  if (entry === undefined) {
-    entry = { patient, nameKey: buildNameKey(patient) };
-    searchEntryCache.set(patient, entry);
-  }
-  return entry;
-}
-
-function compareEntries(first: SearchEntry, second: SearchEntry): number {
-  if (first.nameKey === second.nameKey) {
-    return first.patient.id < second.patient.id ? -1 : 1;
-  }
+function compareNames(
+  first: PatientIndexEntry,
+  second: PatientIndexEntry,
+): number {
+  if (first.nameKey === second.nameKey) return first.id < second.id ? -1 : 1;
   return first.nameKey < second.nameKey ? -1 : 1;
 }
 
 /** Sorts by last name, then by first name. */
-export function buildSearchIndex(
+export function sortPatients(
   patients: readonly PatientIndexEntry[],
-): SearchEntry[] {
-  return patients.map(getSearchEntry).sort(compareEntries);
+): PatientIndexEntry[] {
+  return patients.slice().sort(compareNames);
 }
 
 export function isInTreatment(patient: PatientIndexEntry): boolean {
@@ -59,14 +33,13 @@ export function isInTreatment(patient: PatientIndexEntry): boolean {
 
 /** A patient matches when the name contains every term of `query`, in any order. */
 export function searchPatients(
-  searchIndex: readonly SearchEntry[],
+  sortedPatients: readonly PatientIndexEntry[],
   query: string,
 ): PatientsByFilter {
-  let entries = searchIndex;
+  let patients = sortedPatients;
   for (const term of normalizeText(query).split(TERM_SEPARATOR_PATTERN)) {
-    entries = entries.filter(({ nameKey }) => nameKey.includes(term));
+    patients = patients.filter(({ nameKey }) => nameKey.includes(term));
   }
-  const patients = entries.map(({ patient }) => patient);
 
   return {
     all: patients.filter(({ archived }) => !archived),

@@ -14,7 +14,7 @@ import { NoPatientsState } from "../components/no-patients-state";
 import { PatientFilters } from "../components/patient-filters";
 import { PatientList } from "../components/patient-list";
 import {
-  buildSearchIndex,
+  sortPatients,
   type PatientFilter,
   searchPatients,
 } from "../domain/patient-search";
@@ -28,10 +28,10 @@ export function PatientListScreen({
   const [searchText, setSearchText] = useState("");
   const [filter, setFilter] = useState<PatientFilter>("all");
   const query = searchText.trim();
-  const searchIndex = useMemo(() => buildSearchIndex(patients), [patients]);
+  const sortedPatients = useMemo(() => sortPatients(patients), [patients]);
   const matches = useMemo(
-    () => searchPatients(searchIndex, query),
-    [searchIndex, query],
+    () => searchPatients(sortedPatients, query),
+    [sortedPatients, query],
   );
 
   function addPatient(): void {
