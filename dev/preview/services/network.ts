@@ -10,16 +10,22 @@ import { PREVIEW_ROUTES } from "../routes";
 export function createNetworkStatus(): NetworkStatus {
   return {
     subscribe(listener) {
+      // `navigator.onLine` is false on a computer without a network, which still reaches the local API.
+      let isBrowserOnline = true;
       function reportStatus(): void {
-        listener(navigator.onLine && !hasCondition("offline"));
+        listener(isBrowserOnline && !hasCondition("offline"));
+      }
+      function handleNetworkEvent(event: Event): void {
+        isBrowserOnline = event.type === "online";
+        reportStatus();
       }
       reportStatus();
-      window.addEventListener("online", reportStatus);
-      window.addEventListener("offline", reportStatus);
+      window.addEventListener("online", handleNetworkEvent);
+      window.addEventListener("offline", handleNetworkEvent);
       const unsubscribe = subscribeToCondition("offline", reportStatus);
       return () => {
-        window.removeEventListener("online", reportStatus);
-        window.removeEventListener("offline", reportStatus);
+        window.removeEventListener("online", handleNetworkEvent);
+        window.removeEventListener("offline", handleNetworkEvent);
         unsubscribe();
       };
     },
